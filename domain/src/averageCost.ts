@@ -1,0 +1,30 @@
+import {type Decimal, type DecimalSource, roundCost, sumDecimals, toDecimal} from './money';
+import {calculateCostTotal} from './saleTotals';
+
+export interface CostedQty {
+  qty: number;
+  unitCost: DecimalSource;
+}
+
+/** Applies all incoming lines as one step, so the result is rounded once. */
+export function calculateAverageCost(
+  oldQty: number,
+  oldAvgCost: DecimalSource,
+  incomingLines: readonly CostedQty[],
+): Decimal {
+  const lines = [{qty: oldQty, unitCost: oldAvgCost}, ...incomingLines];
+  const combinedQty = lines.reduce((sum, line) => sum + line.qty, 0);
+  if (combinedQty === 0) {
+    return roundCost(incomingLines.at(-1)?.unitCost ?? oldAvgCost);
+  }
+  return roundCost(
+    sumDecimals(lines, line => toDecimal(line.unitCost).times(line.qty)).div(combinedQty),
+  );
+}
+
+export function calculatePurchaseTotal(
+  lines: readonly CostedQty[],
+  otherCharges: DecimalSource,
+): Decimal {
+  return calculateCostTotal(lines).plus(otherCharges);
+}

@@ -1,0 +1,17 @@
+export const LIMITS = {
+  bodyBytes: 5 * 1024 * 1024,
+  documentLineCount: 2000,
+  syncSaleCount: 100,
+  productVariantCount: 1000,
+  productAttributeCount: 10,
+  qty: 1_000_000,
+  amount: '9999999999.99',
+  nameLength: 200,
+  noteLength: 2000,
+  minPasswordLength: 8,
+  maxPasswordLength: 128,
+  defaultPageSize: 50,
+  pageSize: 500,
+  catalogPageSize: 5000,
+  catalogLookupIdCount: 100,
+} as const;
