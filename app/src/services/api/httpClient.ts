@@ -10,6 +10,8 @@ export interface HttpClientOptions {
   getToken: () => string | null;
   /** Called when the server answers 401 to the token that getToken currently returns. */
   onTokenRejected?: () => void;
+  /** Called after each request, with whether the server answered it. */
+  onReachability?: (isReachable: boolean) => void;
   /** Called with the Date header of each response. */
   onServerTime?: (serverTime: Date) => void;
 }
@@ -31,14 +33,17 @@ export function createHttpClient(options: HttpClientOptions) {
   async function sendRequest<Result>(config: AxiosRequestConfig): Promise<Result> {
     const label = `${config.method} ${config.url}`;
     const response = await instance.request<unknown>(config).catch((cause: unknown) => {
+      options.onReachability?.(false);
       throw new NetworkError(`${label} received no response`, {cause});
     });
     const {status, data} = response;
     const isSuccess = status === 204 || (status < 300 && typeof data === 'object');
     // A proxy or a captive portal answers in place of the server, with a page and any status.
     if (!isSuccess && !errorBodySchema.safeParse(data).success) {
+      options.onReachability?.(false);
       throw new NetworkError(`${label} received status ${status} without an API body`);
     }
+    options.onReachability?.(status !== 503);
     if (typeof response.headers.date === 'string') {
       options.onServerTime?.(new Date(response.headers.date));
     }

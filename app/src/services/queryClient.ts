@@ -1,0 +1,49 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {experimental_createQueryPersister} from '@tanstack/query-persist-client-core';
+import {QueryClient} from '@tanstack/react-query';
+
+export const QUERY_STORAGE_PREFIX = 'query-cache';
+const MAX_STORED_QUERY_AGE_MS = 7 * 24 * 60 * 60 * 1000;
+/** Android cannot read back a row above 2 MB, and a character takes up to 3 bytes. */
+const MAX_STORED_QUERY_LENGTH = 300_000;
+
+async function getStoredQueryKeys(): Promise<string[]> {
+  const keys = await AsyncStorage.getAllKeys();
+  return keys.filter(key => key.startsWith(QUERY_STORAGE_PREFIX));
+}
+
+export const queryPersister = experimental_createQueryPersister({
+  prefix: QUERY_STORAGE_PREFIX,
+  buster: '1',
+  maxAge: MAX_STORED_QUERY_AGE_MS,
+  refetchOnRestore: 'always',
+  storage: {
+    getItem: key => AsyncStorage.getItem(key),
+    setItem: (key, value) =>
+      value.length > MAX_STORED_QUERY_LENGTH
+        ? AsyncStorage.removeItem(key)
+        : AsyncStorage.setItem(key, value),
+    removeItem: key => AsyncStorage.removeItem(key),
+    entries: async () => {
+      const entries = await AsyncStorage.multiGet(await getStoredQueryKeys());
+      return entries.map(([key, value]): [string, string] => [key, value ?? '']);
+    },
+  },
+});
+
+// networkMode 'always': offline, a read falls back to its cached data and a write fails at once.
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {networkMode: 'always', refetchOnReconnect: true, retry: false},
+    mutations: {networkMode: 'always'},
+  },
+});
+
+/** Refetches the reads of the focused screen; other screens refetch when they regain focus. */
+export function refreshQueries(): Promise<void> {
+  return queryClient.invalidateQueries();
+}
+
+export async function removeStoredQueries(): Promise<void> {
+  await AsyncStorage.multiRemove(await getStoredQueryKeys());
+}

@@ -1,0 +1,84 @@
+import {
+  type Branch,
+  type Business,
+  hasPermission,
+  type Member,
+  type Permission,
+  type Profile,
+} from '@plumtill/domain';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {create} from 'zustand';
+import {createJSONStorage, persist} from 'zustand/middleware';
+
+export interface SessionState {
+  /** Persisted by the TokenStore only. */
+  token: string | null;
+  /** Null while signed out. */
+  profile: Profile | null;
+  /** The unarchived branches that the member may access. */
+  branches: Branch[];
+  activeBranchId: string | null;
+  /** Server time minus device time. */
+  serverTimeOffsetMs: number;
+}
+
+export const SIGNED_OUT_STATE = {token: null, profile: null, branches: [], activeBranchId: null};
+
+export const useSessionStore = create<SessionState>()(
+  persist((): SessionState => ({...SIGNED_OUT_STATE, serverTimeOffsetMs: 0}), {
+    name: 'session',
+    version: 1,
+    storage: createJSONStorage(() => ({
+      ...AsyncStorage,
+      // With full storage the session still works from memory.
+      setItem: (key, value) => AsyncStorage.setItem(key, value).catch(() => undefined),
+    })),
+    partialize: ({token, ...persistedState}) => persistedState,
+    skipHydration: true,
+  }),
+);
+
+export function selectActiveBranch(state: SessionState): Branch | null {
+  return state.branches.find(branch => branch.id === state.activeBranchId) ?? null;
+}
+
+/** The device's time, corrected by its last known offset from the server. */
+export function getServerTime(): Date {
+  return new Date(Date.now() + useSessionStore.getState().serverTimeOffsetMs);
+}
+
+function useProfile(): Profile {
+  const profile = useSessionStore(state => state.profile);
+  if (!profile) {
+    throw new Error('useProfile was called while signed out');
+  }
+  return profile;
+}
+
+export function useMember(): Member {
+  return useProfile().member;
+}
+
+export function useBusiness(): Business {
+  return useProfile().business;
+}
+
+export function usePermission(permission: Permission): boolean {
+  return hasPermission(useMember(), permission);
+}
+
+export function useBranches(): Branch[] {
+  return useSessionStore(state => state.branches);
+}
+
+export function useOptionalBranch(): Branch | null {
+  return useSessionStore(selectActiveBranch);
+}
+
+export function useActiveBranch(): Branch {
+  const branch = useOptionalBranch();
+  if (!branch) {
+    throw new Error('useActiveBranch was called in a screen that is declared isBranchOptional');
+  }
+  return branch;
+}
