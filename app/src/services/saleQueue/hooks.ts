@@ -1,0 +1,59 @@
+import {useCallback} from 'react';
+import {useStore} from 'zustand';
+
+import {useActiveBranch, useBusiness, useMember, useSessionStore} from '../../store/sessionStore';
+import {useOfflineServices} from '../OfflineProvider';
+import type {LocalSale, SaleDraft} from './localSale';
+import {selectPendingSales} from './saleAccess';
+import type {SaleQueue} from './saleQueue';
+import type {SaleQueueState} from './saleRepository';
+
+export function useSaleQueue(): SaleQueue {
+  return useOfflineServices().saleQueue;
+}
+
+export function useSaleQueueState<Value>(selectValue: (state: SaleQueueState) => Value): Value {
+  return useStore(useSaleQueue().store, selectValue);
+}
+
+export function useSubmitSale() {
+  const {submitSale} = useSaleQueue();
+  const member = useMember();
+  const business = useBusiness();
+  const branch = useActiveBranch();
+  return useCallback(
+    (draft: SaleDraft) => submitSale(draft, {member, business}, branch),
+    [submitSale, member, business, branch],
+  );
+}
+
+export function useLocalSale(saleId: string): LocalSale | undefined {
+  const {findSale} = useSaleQueue();
+  return useSaleQueueState(() => findSale(saleId));
+}
+
+/** The sales that the signed-in member has yet to send. */
+export function useQueuedSaleCount(): number {
+  const member = useSessionStore(state => state.profile?.member);
+  return useSaleQueueState(state => selectPendingSales(state.sales, member).length);
+}
+
+function describeBlock(saleCount: number, action: string): string | null {
+  if (saleCount === 0) {
+    return null;
+  }
+  return saleCount === 1
+    ? `1 sale is saved only on this device. Let it sync before you ${action}.`
+    : `${saleCount} sales are saved only on this device. Let them sync before you ${action}.`;
+}
+
+export function useSignOutBlockReason(): string | null {
+  return describeBlock(useQueuedSaleCount(), 'sign out');
+}
+
+export function useShiftCloseBlockReason(shiftId: string): string | null {
+  const saleCount = useSaleQueueState(
+    state => state.sales.filter(sale => sale.shiftId === shiftId && !sale.rejection).length,
+  );
+  return describeBlock(saleCount, 'close the shift');
+}
