@@ -1,7 +1,11 @@
-/** Every call returns the result of the first. */
+/** Every call returns the result of the first, unless that one rejected. */
 export function memoizeTask(task: () => Promise<void>): () => Promise<void> {
   let result: Promise<void> | undefined;
-  return () => (result ??= task());
+  return () =>
+    (result ??= task().catch((error: unknown) => {
+      result = undefined;
+      throw error;
+    }));
 }
 
 /**

@@ -4,6 +4,8 @@ import {z} from 'zod';
 import type {RecordStorage} from '../recordStorage';
 import type {CatalogChunk} from './catalogChunks';
 
+const KEY_PREFIX = 'catalog:';
+
 const manifestSchema = z.object({
   chunks: z.array(z.object({id: z.int(), length: z.int(), variantCount: z.int()})),
   categories: z.array(categorySchema.pick({id: true, parentId: true, name: true})),
@@ -23,8 +25,8 @@ export interface StoredCatalog extends Omit<z.infer<typeof manifestSchema>, 'chu
  * so an interrupted save leaves the previous catalog whole.
  */
 export function createCatalogStorage(storage: RecordStorage, branchId: string) {
-  const manifestKey = `catalog:${branchId}`;
-  const chunkKeyPrefix = `catalog-chunk:${branchId}:`;
+  const manifestKey = KEY_PREFIX + branchId;
+  const chunkKeyPrefix = `${manifestKey}:`;
   let chunkIdsByText = new Map<string, number>();
 
   async function readCatalog(): Promise<StoredCatalog | undefined> {
@@ -45,13 +47,8 @@ export function createCatalogStorage(storage: RecordStorage, branchId: string) {
     return {...manifest, chunks};
   }
 
-  async function removeUnlistedChunks(): Promise<void> {
-    const listedKeys = new Set([...chunkIdsByText.values()].map(id => chunkKeyPrefix + id));
-    const keys = await storage.listKeys(chunkKeyPrefix);
-    await storage.removeRecords(keys.filter(key => !listedKeys.has(key)));
-  }
-
   async function writeCatalog(catalog: StoredCatalog): Promise<void> {
+    const storedKeys = new Set(await storage.listKeys(chunkKeyPrefix));
     let lastId = Math.max(0, ...chunkIdsByText.values());
     const chunks = catalog.chunks.map(({text, variantCount}) => ({
       id: chunkIdsByText.get(text) ?? ++lastId,
@@ -59,11 +56,12 @@ export function createCatalogStorage(storage: RecordStorage, branchId: string) {
       variantCount,
       text,
     }));
-    const newChunks = chunks.filter(({text}) => !chunkIdsByText.has(text));
-    const hasChunkChanges = newChunks.length > 0 || chunks.length !== chunkIdsByText.size;
     try {
-      for (const {id, text} of newChunks) {
-        await storage.writeText(chunkKeyPrefix + id, text);
+      for (const {id, text} of chunks) {
+        if (!chunkIdsByText.has(text) || !storedKeys.has(chunkKeyPrefix + id)) {
+          await storage.writeText(chunkKeyPrefix + id, text);
+          storedKeys.add(chunkKeyPrefix + id);
+        }
       }
       await storage.writeRecord(manifestKey, {
         ...catalog,
@@ -71,11 +69,15 @@ export function createCatalogStorage(storage: RecordStorage, branchId: string) {
       });
       chunkIdsByText = new Map(chunks.map(({text, id}) => [text, id]));
     } finally {
-      if (hasChunkChanges) {
-        await removeUnlistedChunks();
-      }
+      chunkIdsByText.forEach(id => storedKeys.delete(chunkKeyPrefix + id));
+      await storage.removeRecords([...storedKeys]);
     }
   }
 
   return {readCatalog, writeCatalog};
+}
+
+export async function removeInactiveCatalogs(storage: RecordStorage, activeBranchId: string) {
+  const keys = await storage.listKeys(KEY_PREFIX);
+  await storage.removeRecords(keys.filter(key => !key.startsWith(KEY_PREFIX + activeBranchId)));
 }

@@ -78,7 +78,10 @@ export function createLocalCatalog(options: LocalCatalogOptions) {
   }
 
   const load = memoizeTask(async () => {
-    const [stored] = await Promise.all([readCatalog(), options.loadQueuedSales()]);
+    const [stored] = await Promise.all([
+      readCatalog(),
+      options.loadQueuedSales().catch(() => undefined),
+    ]);
     if (stored) {
       availableQtys = stored.availableQtys;
       store.setState({refreshedAt: stored.refreshedAt});
