@@ -1,0 +1,81 @@
+import {eq, sql} from 'drizzle-orm';
+
+import type {AuthenticatedMember} from '../../context';
+import {matchAny} from '../../db/conditions';
+import type {Transaction} from '../../db/database';
+import {type Placeholders, prepareQuery} from '../../db/statements';
+import {createUnknownIdError, ValidationError} from '../../errors';
+import {businesses} from '../business/tables';
+import {products, variants} from '../products/tables';
+
+/** `no key update` before a change of avgCost, `share` before any other stock move. */
+type VariantLockMode = 'share' | 'no key update';
+
+function prepareVariantLock(mode: VariantLockMode) {
+  return prepareQuery((db, params: Placeholders<{variantIds: string[]}>) =>
+    db
+      .select({
+        variantId: variants.id,
+        businessId: variants.businessId,
+        productId: variants.productId,
+        productName: products.name,
+        attrs: variants.attrs,
+        sku: variants.sku,
+        price: variants.price,
+        avgCost: variants.avgCost,
+        costVersion: variants.costVersion,
+        taxable: products.taxable,
+        trackStock: products.trackStock,
+        currency: sql<string | null>`coalesce(${products.currency}, ${businesses.homeCurrency})`,
+        archived: sql<boolean>`${variants.archived} or ${products.archived}`,
+      })
+      .from(variants)
+      .innerJoin(products, eq(products.id, variants.productId))
+      .innerJoin(businesses, eq(businesses.id, variants.businessId))
+      .where(matchAny(variants.id, params.variantIds))
+      .orderBy(variants.id)
+      .for(mode, {of: variants}),
+  );
+}
+
+const VARIANT_LOCKS = {
+  share: prepareVariantLock('share'),
+  'no key update': prepareVariantLock('no key update'),
+};
+
+export type LockedVariant = Awaited<ReturnType<typeof VARIANT_LOCKS.share>>[number];
+export type LockedVariants = ReadonlyMap<string, LockedVariant>;
+
+/** Returns the variants by id, without unknown ids and those of other businesses. */
+export async function lockVariants(
+  tx: Transaction,
+  member: AuthenticatedMember,
+  variantIds: string[],
+  mode: VariantLockMode,
+): Promise<LockedVariants> {
+  const rows = await VARIANT_LOCKS[mode](tx, {variantIds});
+  // In SQL, this filter lets the planner scan all variants of the business in place of the ids.
+  const ownRows = rows.filter(row => row.businessId === member.businessId);
+  return new Map(ownRows.map(row => [row.variantId, row]));
+}
+
+/** The variant of lines[lineIndex] in a request body; 422 if unknown or in another currency. */
+export function getLineVariant(
+  lockedVariants: LockedVariants,
+  variantId: string,
+  lineIndex: number,
+  currency: string,
+): LockedVariant {
+  const fieldPath = `lines.${lineIndex}.variantId`;
+  const variant = lockedVariants.get(variantId);
+  if (!variant) {
+    throw createUnknownIdError('item', variantId, fieldPath);
+  }
+  if (variant.currency !== currency) {
+    throw new ValidationError(
+      {[fieldPath]: `${variant.productName} is priced in ${variant.currency}, not ${currency}`},
+      `variantId ${variantId} has currency ${variant.currency}, expected ${currency}`,
+    );
+  }
+  return variant;
+}
