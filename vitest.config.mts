@@ -1,5 +1,9 @@
 import {defineConfig} from 'vitest/config';
 
+import {loadEnvironmentFile} from './dev/loadEnvironmentFile';
+
+loadEnvironmentFile();
+
 export default defineConfig({
   test: {
     include: ['{domain,server}/test/**/*.test.ts', 'e2e/**/*.test.ts'],
