@@ -62,3 +62,8 @@ export function canViewAllShifts(member: MemberAccess): boolean {
 export function canViewAllSales(member: MemberAccess): boolean {
   return canViewAllShifts(member) || hasPermission(member, 'refund');
 }
+
+/** Nobody edits the owner or their own access. */
+export function canEditMember(editor: {id: string}, target: {id: string; role: Role}): boolean {
+  return target.role !== 'owner' && target.id !== editor.id;
+}

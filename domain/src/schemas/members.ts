@@ -26,14 +26,19 @@ export const memberSchema = z.object({
 });
 export type Member = z.infer<typeof memberSchema>;
 
+function removeDuplicates<Item>(items: Item[]): Item[] {
+  return [...new Set(items)];
+}
+
 const memberAccessSchema = z.object({
   role: z.enum(['manager', 'cashier'], 'Choose a role'),
-  branchIds: createArraySchema(idSchema, LIMITS.pageSize, 'branches').refine(
-    branchIds => branchIds.length > 0,
-    'Choose at least one branch',
-  ),
+  branchIds: createArraySchema(idSchema, LIMITS.pageSize, 'branches')
+    .overwrite(removeDuplicates)
+    .refine(branchIds => branchIds.length > 0, 'Choose at least one branch'),
   /** Defaults to the bundle of role. */
-  permissions: createArraySchema(z.enum(PERMISSIONS), PERMISSIONS.length, 'permissions').optional(),
+  permissions: createArraySchema(z.enum(PERMISSIONS), PERMISSIONS.length, 'permissions')
+    .overwrite(removeDuplicates)
+    .optional(),
 });
 
 export const inviteMemberSchema = memberAccessSchema.extend({

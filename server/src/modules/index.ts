@@ -1,12 +1,20 @@
 import {authRoutes} from './auth/routes';
 import {branchRoutes} from './branches/routes';
+import {businessRoutes} from './business/routes';
 import {healthRoutes} from './health/routes';
+import {homeRoutes} from './home/routes';
+import {ledgerRoutes} from './ledger/routes';
+import {memberRoutes} from './members/routes';
 import {warehouseRoutes} from './warehouses/routes';
 
 export const MODULE_ROUTES = [
   // In alphabetical order.
   authRoutes,
   branchRoutes,
+  businessRoutes,
   healthRoutes,
+  homeRoutes,
+  ledgerRoutes,
+  memberRoutes,
   warehouseRoutes,
 ];

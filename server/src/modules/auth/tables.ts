@@ -1,4 +1,4 @@
-import {index, integer, pgEnum, pgTable, text, uuid} from 'drizzle-orm/pg-core';
+import {index, integer, pgTable, text, uuid} from 'drizzle-orm/pg-core';
 
 import {timestampColumn} from '../../db/columns';
 import {memberIdColumn} from '../members/tables';
@@ -12,21 +12,6 @@ export const sessions = pgTable(
     lastUsedAt: timestampColumn().notNull(),
   },
   table => [index('sessions_member_index').on(table.memberId)],
-);
-
-export const linkTokenKind = pgEnum('link_token_kind', ['invite', 'password_reset']);
-
-/** The single-use tokens that are sent by e-mail. */
-export const linkTokens = pgTable(
-  'link_tokens',
-  {
-    tokenHash: text().primaryKey(),
-    businessId: uuid().notNull(),
-    memberId: memberIdColumn().notNull(),
-    kind: linkTokenKind().notNull(),
-    expiresAt: timestampColumn().notNull(),
-  },
-  table => [index('link_tokens_member_index').on(table.memberId)],
 );
 
 export const throttleCounters = pgTable('throttle_counters', {

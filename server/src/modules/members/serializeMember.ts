@@ -2,7 +2,7 @@ import type {Member} from '@plumtill/domain';
 
 import type {members} from './tables';
 
-type MemberRow = typeof members.$inferSelect;
+export type MemberRow = typeof members.$inferSelect;
 
 function getInviteStatus(row: MemberRow, now: string): Member['inviteStatus'] {
   if (row.authUserId) {
