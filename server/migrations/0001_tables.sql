@@ -1,6 +1,6 @@
-CREATE TYPE "public"."link_token_kind" AS ENUM('invite', 'password_reset');--> statement-breakpoint
 CREATE TYPE "public"."cost_change_kind" AS ENUM('purchase', 'supplier_return', 'sale_return', 'cost_correction', 'manual');--> statement-breakpoint
 CREATE TYPE "public"."ledger_entry_kind" AS ENUM('sale', 'refund', 'purchase', 'expense', 'income', 'cash_diff');--> statement-breakpoint
+CREATE TYPE "public"."link_token_kind" AS ENUM('invite', 'password_reset');--> statement-breakpoint
 CREATE TYPE "public"."member_role" AS ENUM('owner', 'manager', 'cashier');--> statement-breakpoint
 CREATE TYPE "public"."online_order_status" AS ENUM('new', 'accepted', 'fulfilled', 'rejected');--> statement-breakpoint
 CREATE TYPE "public"."purchase_status" AS ENUM('draft', 'received');--> statement-breakpoint
@@ -14,14 +14,6 @@ CREATE TABLE "idempotency_keys" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"business_id" uuid NOT NULL,
 	"request_hash" text NOT NULL
-);
---> statement-breakpoint
-CREATE TABLE "link_tokens" (
-	"token_hash" text PRIMARY KEY NOT NULL,
-	"business_id" uuid NOT NULL,
-	"member_id" uuid NOT NULL,
-	"kind" "link_token_kind" NOT NULL,
-	"expires_at" timestamp(3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "sessions" (
@@ -106,6 +98,14 @@ CREATE TABLE "ledger_entries" (
 	"ref_id" uuid,
 	"note" text,
 	"created_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "link_tokens" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"business_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"kind" "link_token_kind" NOT NULL,
+	"expires_at" timestamp(3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "auth_users" (
@@ -395,7 +395,7 @@ CREATE TABLE "sales" (
 	"review_note" text,
 	"sold_at" timestamp(3) with time zone NOT NULL,
 	"created_at" timestamp(3) with time zone NOT NULL,
-	CONSTRAINT "sales_number_unique" UNIQUE("branch_id","number"),
+	CONSTRAINT "sales_number_unique" UNIQUE("number","branch_id"),
 	CONSTRAINT "sales_total_check" CHECK (total = subtotal - discount + tax),
 	CONSTRAINT "sales_payment_check" CHECK (paid_card between 0 and total and paid_cash + paid_card >= total),
 	CONSTRAINT "sales_shift_check" CHECK ((source = 'pos') = (shift_id is not null))
@@ -512,7 +512,6 @@ CREATE TABLE "warehouses" (
 	CONSTRAINT "warehouses_default_sales_check" CHECK (not (is_default_sales and archived))
 );
 --> statement-breakpoint
-ALTER TABLE "link_tokens" ADD CONSTRAINT "link_tokens_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "branch_counters" ADD CONSTRAINT "branch_counters_branch_id_branches_id_fk" FOREIGN KEY ("branch_id") REFERENCES "public"."branches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "branches" ADD CONSTRAINT "branches_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -520,6 +519,7 @@ ALTER TABLE "categories" ADD CONSTRAINT "categories_business_id_businesses_id_fk
 ALTER TABLE "categories" ADD CONSTRAINT "categories_parent_id_categories_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."categories"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cost_history" ADD CONSTRAINT "cost_history_variant_id_variants_id_fk" FOREIGN KEY ("variant_id") REFERENCES "public"."variants"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_branch_id_branches_id_fk" FOREIGN KEY ("branch_id") REFERENCES "public"."branches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "link_tokens" ADD CONSTRAINT "link_tokens_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_auth_user_id_auth_users_id_fk" FOREIGN KEY ("auth_user_id") REFERENCES "public"."auth_users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "online_order_lines" ADD CONSTRAINT "online_order_lines_order_id_online_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."online_orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -572,13 +572,13 @@ ALTER TABLE "transfers" ADD CONSTRAINT "transfers_from_warehouse_id_warehouses_i
 ALTER TABLE "transfers" ADD CONSTRAINT "transfers_to_warehouse_id_warehouses_id_fk" FOREIGN KEY ("to_warehouse_id") REFERENCES "public"."warehouses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transfers" ADD CONSTRAINT "transfers_created_by_members_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "warehouses" ADD CONSTRAINT "warehouses_branch_id_branches_id_fk" FOREIGN KEY ("branch_id") REFERENCES "public"."branches"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-CREATE INDEX "link_tokens_member_index" ON "link_tokens" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "sessions_member_index" ON "sessions" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "branches_business_index" ON "branches" USING btree ("business_id","sequence");--> statement-breakpoint
 CREATE INDEX "categories_business_index" ON "categories" USING btree ("business_id","sequence");--> statement-breakpoint
 CREATE INDEX "categories_parent_index" ON "categories" USING btree ("parent_id");--> statement-breakpoint
 CREATE INDEX "ledger_entries_branch_index" ON "ledger_entries" USING btree ("branch_id","created_at","sequence");--> statement-breakpoint
 CREATE INDEX "ledger_entries_kind_index" ON "ledger_entries" USING btree ("branch_id","kind","created_at","sequence");--> statement-breakpoint
+CREATE INDEX "link_tokens_member_index" ON "link_tokens" USING btree ("member_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "members_owner_unique" ON "members" USING btree ("business_id") WHERE role = 'owner';--> statement-breakpoint
 CREATE INDEX "online_order_lines_variant_index" ON "online_order_lines" USING btree ("variant_id");--> statement-breakpoint
 CREATE INDEX "online_orders_business_index" ON "online_orders" USING btree ("business_id","sequence");--> statement-breakpoint

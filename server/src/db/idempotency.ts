@@ -62,6 +62,13 @@ export async function claimIds(
   return new Map(storedKeys.map(key => [key.id, key.requestHash]));
 }
 
+/** Frees ids that this transaction claimed but did not use. */
+export async function releaseIds(tx: Transaction, ids: string[]): Promise<void> {
+  if (ids.length > 0) {
+    await tx.delete(idempotencyKeys).where(matchAny(idempotencyKeys.id, ids));
+  }
+}
+
 export function createIdConflictError(id: string) {
   return new ConflictError('id_conflict', `id ${id} was used by a request with different content`);
 }

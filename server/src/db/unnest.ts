@@ -50,10 +50,14 @@ export function unnestRows<Row, Key extends keyof Row & string>(
   };
 }
 
-/** An INSERT of any number of rows, including none, in their given order. */
+/**
+ * An INSERT of any number of rows, including none, in their given order. expressions replaces
+ * fields with SQL, in which the row is named `input`.
+ */
 export function buildInsert<Table extends PgTable>(
   table: Table,
   rows: RowsSource<Table['$inferInsert']>,
+  expressions: {[Field in keyof Table['$inferInsert']]?: SQL} = {},
 ): SQL {
   const columnTypes = Object.fromEntries(
     Object.entries(getTableColumns(table)).filter(
@@ -62,5 +66,5 @@ export function buildInsert<Table extends PgTable>(
   );
   const {source, columns} = unnestRows<Record<string, unknown>, string>('input', rows, columnTypes);
   return sql`insert into ${table} (${joinColumnNames(Object.keys(columns))})
-    select ${sql.join(Object.values(columns), sql`, `)} from ${source}`;
+    select ${sql.join(Object.values({...columns, ...expressions}), sql`, `)} from ${source}`;
 }

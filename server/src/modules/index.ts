@@ -5,6 +5,8 @@ import {healthRoutes} from './health/routes';
 import {homeRoutes} from './home/routes';
 import {ledgerRoutes} from './ledger/routes';
 import {memberRoutes} from './members/routes';
+import {saleRoutes} from './sales/routes';
+import {shiftRoutes} from './shifts/routes';
 import {warehouseRoutes} from './warehouses/routes';
 
 export const MODULE_ROUTES = [
@@ -16,5 +18,7 @@ export const MODULE_ROUTES = [
   homeRoutes,
   ledgerRoutes,
   memberRoutes,
+  saleRoutes,
+  shiftRoutes,
   warehouseRoutes,
 ];

@@ -65,7 +65,7 @@ export const sales = pgTable(
     createdAt: timestampColumn().notNull(),
   },
   table => [
-    unique('sales_number_unique').on(table.branchId, table.number),
+    unique('sales_number_unique').on(table.number, table.branchId),
     index('sales_business_index').on(table.businessId, table.soldAt, table.sequence),
     index('sales_branch_index').on(table.branchId, table.soldAt, table.sequence),
     index('sales_member_index').on(table.memberId, table.soldAt, table.sequence),

@@ -1,0 +1,104 @@
+import type {createSaleSchema, Sale} from '@plumtill/domain';
+import type {z} from 'zod';
+
+import {assertPermission} from '../../access';
+import type {MemberContext} from '../../context';
+import type {Transaction} from '../../db/database';
+import {createIdempotently, type Creation} from '../../db/idempotency';
+import {ConflictError, requireValue} from '../../errors';
+import {assertBranchActive} from '../branches/getBranch';
+import {createShiftNotOpenError, type LockedShift, lockOwnOpenShift} from '../shifts/lockShifts';
+import {getLineVariant, type LockedVariants, lockVariants} from '../stock/lockVariants';
+import {assertStockAvailable, lockStockLevels} from '../stock/stockWriter';
+import {createSales} from './createSales';
+import {findPriceMismatch} from './findPriceMismatch';
+import {getSale} from './getSale';
+import {
+  calculateValidTotals,
+  getSaleContent,
+  hasDiscount,
+  listStockLines,
+  SALE_ENTITY_NAME,
+  type SaleDraft,
+  type SaleDraftLine,
+} from './saleDraft';
+
+type SaleInput = z.output<typeof createSaleSchema>;
+
+/** The lines at the server's prices; 409 if the client showed the customer other ones. */
+function priceLines(
+  input: SaleInput,
+  branch: LockedShift['branch'],
+  variants: LockedVariants,
+): SaleDraftLine[] {
+  const lines = input.lines.map((line, index) => {
+    const variant = getLineVariant(variants, line.variantId, index, branch.currency);
+    const {variantId, productName, attrs} = variant;
+    if (variant.archived) {
+      const details = {variantId, productName, attrs};
+      throw new ConflictError('product_archived', `variantId ${variantId} is archived`, details);
+    }
+    const {qty, lineDiscount, unitPrice = variant.price, taxable = variant.taxable} = line;
+    return {variant, qty, lineDiscount, unitPrice, taxable};
+  });
+  const mismatch = findPriceMismatch(branch, input.taxRatePct ?? branch.taxRatePct, lines);
+  if (mismatch) {
+    throw new ConflictError(
+      'price_changed',
+      'taxRatePct, unitPrice or taxable differs from the current value in details',
+      mismatch,
+    );
+  }
+  return lines;
+}
+
+async function insertPosSale(
+  tx: Transaction,
+  context: MemberContext,
+  id: string,
+  input: SaleInput,
+): Promise<Sale> {
+  const {member, now} = context;
+  if (hasDiscount(input.lines)) {
+    assertPermission(member, 'discount');
+  }
+  const shift = await lockOwnOpenShift(tx, member, input.branchId);
+  if (input.shiftId && input.shiftId !== shift.id) {
+    throw createShiftNotOpenError(input.shiftId);
+  }
+  const {branch} = shift;
+  assertBranchActive(branch);
+
+  const variantIds = input.lines.map(line => line.variantId);
+  const variants = await lockVariants(tx, member, variantIds, 'share');
+  const lines = priceLines(input, branch, variants);
+  const draft: SaleDraft = {
+    id,
+    source: 'pos',
+    branch,
+    warehouseId: shift.salesWarehouseId,
+    shift,
+    soldAt: now,
+    taxRatePct: branch.taxRatePct,
+    totals: calculateValidTotals(lines, branch.taxRatePct, input),
+    paidCash: input.paidCash,
+    paidCard: input.paidCard,
+    reviewReasons: [],
+    lines,
+  };
+
+  const stockLines = listStockLines(draft);
+  assertStockAvailable(await lockStockLevels(tx, member, stockLines), variants, stockLines);
+  const [sale] = await createSales(tx, context, [draft]);
+  return requireValue(sale, 'created sale');
+}
+
+export function createPosSale(context: MemberContext, input: SaleInput): Promise<Creation<Sale>> {
+  return createIdempotently(context, {
+    id: input.id,
+    entityName: SALE_ENTITY_NAME,
+    content: getSaleContent(input),
+    load: (tx, id) => getSale(tx, context.member, id),
+    create: (tx, id) => insertPosSale(tx, context, id, input),
+  });
+}

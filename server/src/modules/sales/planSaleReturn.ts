@@ -1,0 +1,104 @@
+import {
+  calculateCostTotal,
+  calculateNetCash,
+  calculateRefund,
+  type createSaleReturnSchema,
+  getMinDecimal,
+  serializeAmount,
+  sumDecimals,
+  toDecimal,
+} from '@plumtill/domain';
+import type {z} from 'zod';
+
+import {groupBy} from '../../collections';
+import {ConflictError, ValidationError} from '../../errors';
+import type {SaleLineRow, SaleRow} from './getSale';
+
+export type SaleReturnInput = z.output<typeof createSaleReturnSchema>;
+export type SaleReturnPlan = ReturnType<typeof planSaleReturn>;
+
+interface ReturnableSale extends SaleRow {
+  lines: SaleLineRow[];
+  returns: {refundCash: string; refundCard: string}[];
+}
+
+function sumQty(lines: {qty: number}[]): number {
+  return lines.reduce((sum, line) => sum + line.qty, 0);
+}
+
+function attachSaleLines(sale: ReturnableSale, returnLines: SaleReturnInput['lines']) {
+  const saleLinesById = new Map(sale.lines.map(line => [line.id, line]));
+  return returnLines.map((line, index) => {
+    const saleLine = saleLinesById.get(line.saleLineId);
+    if (!saleLine) {
+      throw new ValidationError(
+        {[`lines.${index}.saleLineId`]: 'This item is not part of the sale'},
+        `saleLineId ${line.saleLineId} is not a line of saleId ${sale.id}`,
+      );
+    }
+    return {...line, saleLine};
+  });
+}
+
+/** The sale's lines as they are after the return. */
+function applyReturnLines(
+  sale: ReturnableSale,
+  returnLines: SaleReturnInput['lines'],
+): SaleLineRow[] {
+  const returnLinesById = groupBy(returnLines, line => line.saleLineId);
+  return sale.lines.map(saleLine => {
+    const {id, variantId, productName, attrs} = saleLine;
+    const lines = returnLinesById.get(id) ?? [];
+    const requestedQty = sumQty(lines);
+    const returnableQty = saleLine.qty - saleLine.returnedQty;
+    if (requestedQty > returnableQty) {
+      throw new ConflictError(
+        'return_qty_exceeded',
+        `requestedQty ${requestedQty} exceeds returnableQty ${returnableQty} for saleLineId ${id}`,
+        {variantId, productName, attrs, requestedQty, returnableQty},
+      );
+    }
+    return {
+      ...saleLine,
+      returnedQty: saleLine.returnedQty + requestedQty,
+      restockedQty: saleLine.restockedQty + sumQty(lines.filter(line => line.restock)),
+    };
+  });
+}
+
+/** Rounds the cumulative cost, so partial returns reverse exactly the sale's costTotal. */
+function calculateReversedCost(lines: SaleLineRow[]) {
+  return calculateCostTotal(
+    lines.map(line => ({qty: line.restockedQty, unitCost: line.restockCost})),
+  );
+}
+
+/** Checks input against the sale, and computes every figure of the return. */
+export function planSaleReturn(sale: ReturnableSale, input: SaleReturnInput) {
+  const returnLines = attachSaleLines(sale, input.lines);
+  const updatedSaleLines = applyReturnLines(sale, returnLines);
+  const {lines, tax, total} = calculateRefund(sale, returnLines);
+
+  const refundedCard = sumDecimals(sale.returns, saleReturn => saleReturn.refundCard);
+  const maxRefundCard = getMinDecimal(total, toDecimal(sale.paidCard).minus(refundedCard));
+  if (maxRefundCard.lt(input.refundCard)) {
+    throw new ValidationError({
+      refundCard: `At most ${serializeAmount(maxRefundCard)} can go back to the card`,
+    });
+  }
+  const refundCash = total.minus(input.refundCard);
+  const refundedCash = sumDecimals(sale.returns, saleReturn => saleReturn.refundCash);
+  const unrefundedCash = calculateNetCash(sale.total, sale).minus(refundedCash);
+
+  return {
+    lines,
+    updatedSaleLines,
+    qty: sumQty(lines),
+    tax,
+    total,
+    refundCash,
+    costTotal: calculateReversedCost(updatedSaleLines).minus(calculateReversedCost(sale.lines)),
+    isCashRefundOfCardPayment: refundCash.gt(0) && refundCash.gt(unrefundedCash),
+    isFullyReturned: updatedSaleLines.every(line => line.returnedQty === line.qty),
+  };
+}
