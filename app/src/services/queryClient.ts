@@ -17,6 +17,7 @@ export const queryPersister = experimental_createQueryPersister({
   buster: '1',
   maxAge: MAX_STORED_QUERY_AGE_MS,
   refetchOnRestore: 'always',
+  filters: {predicate: query => query.meta?.isPersisted === true},
   storage: {
     getItem: key => AsyncStorage.getItem(key),
     setItem: (key, value) =>
@@ -34,7 +35,12 @@ export const queryPersister = experimental_createQueryPersister({
 // networkMode 'always': offline, a read falls back to its cached data and a write fails at once.
 export const queryClient = new QueryClient({
   defaultOptions: {
-    queries: {networkMode: 'always', refetchOnReconnect: true, retry: false},
+    queries: {
+      networkMode: 'always',
+      refetchOnReconnect: true,
+      retry: false,
+      persister: queryPersister.persisterFn,
+    },
     mutations: {networkMode: 'always'},
   },
 });

@@ -48,11 +48,11 @@ export async function startSession(
   applyProfile(profile, await fetchBranches(api).catch(() => []));
 }
 
-export async function refreshSession(api: ApiClient): Promise<void> {
+export async function refreshSession(api: ApiClient, signal?: AbortSignal): Promise<void> {
   const {token} = useSessionStore.getState();
   const [profile, branches] = await Promise.all([api.getProfile(), fetchBranches(api)]);
   const {token: currentToken, profile: previousProfile} = useSessionStore.getState();
-  if (currentToken !== token) {
+  if (signal?.aborted || currentToken !== token) {
     return;
   }
   applyProfile(profile, branches);

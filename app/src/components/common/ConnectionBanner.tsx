@@ -1,0 +1,80 @@
+import {useIsFocused, useNavigation, useRoute} from '@react-navigation/native';
+import {useEffect, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {useConnectionStore, useIsOnline} from '../../store/connectionStore';
+import {formatCount} from '../../utils/formatNumber';
+import {SIZES, SPACING, TONES, useTheme} from '../../utils/theme';
+import {Icon, SlideIn, SpringPressable, type Status, Text} from '../ui';
+
+const RECONNECTED_DURATION_MS = 2500;
+
+const STATUSES = {
+  selling: {tone: 'warning', icon: 'cloud-off', label: 'Offline. Keep selling.'},
+  readOnly: {tone: 'warning', icon: 'cloud-off', label: 'Offline. Read-only.'},
+  reconnected: {tone: 'success', icon: 'cloud-done', label: 'Back online'},
+  syncing: {tone: 'info', icon: 'sync', label: 'Syncing'},
+} satisfies Record<string, Status>;
+
+function useHasJustReconnected(): boolean {
+  const [hasJustReconnected, setHasJustReconnected] = useState(false);
+  useEffect(
+    () => useConnectionStore.subscribe(({isOnline}) => setHasJustReconnected(isOnline)),
+    [],
+  );
+  useEffect(() => {
+    if (hasJustReconnected) {
+      const timer = setTimeout(() => setHasJustReconnected(false), RECONNECTED_DURATION_MS);
+      return () => clearTimeout(timer);
+    }
+  }, [hasJustReconnected]);
+  return hasJustReconnected;
+}
+
+export function ConnectionBanner() {
+  const {colors} = useTheme();
+  const navigation = useNavigation();
+  const routeName = useRoute().name;
+  const isFocused = useIsFocused();
+  const isOnline = useIsOnline();
+  const hasJustReconnected = useHasJustReconnected();
+  const queuedSaleCount: number = 0; //WIRE
+
+  if (!isFocused || (isOnline && !hasJustReconnected && queuedSaleCount === 0)) {
+    return null;
+  }
+  const onlineStatus = hasJustReconnected ? STATUSES.reconnected : STATUSES.syncing;
+  const offlineStatus = routeName === 'Sell' ? STATUSES.selling : STATUSES.readOnly;
+  const {tone, icon, label} = isOnline ? onlineStatus : offlineStatus;
+  const {foreground, background} = TONES[tone];
+  return (
+    <SlideIn initialOffset={-SIZES.touchTarget} style={{backgroundColor: colors[background]}}>
+      <View role="status" aria-live="polite" style={styles.banner}>
+        <Icon name={icon} size={18} color={foreground} />
+        <Text variant="label" color={foreground} style={styles.label}>
+          {label}
+        </Text>
+        {queuedSaleCount > 0 && routeName !== 'QueuedSales' && (
+          <SpringPressable onPress={() => navigation.navigate('QueuedSales')} style={styles.link}>
+            <Text variant="label" color={foreground}>
+              {formatCount(queuedSaleCount, 'sale')} queued
+            </Text>
+            <Icon name="chevron-right" size={18} color={foreground} />
+          </SpringPressable>
+        )}
+      </View>
+    </SlideIn>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    minHeight: SIZES.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+  },
+  label: {flex: 1},
+  link: {minHeight: SIZES.touchTarget, flexDirection: 'row', alignItems: 'center'},
+});

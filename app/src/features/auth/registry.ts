@@ -1,0 +1,6 @@
+import type {ScreenRegistry} from '../../navigation/screenDefinition';
+import {SignInScreen} from './screens/SignInScreen';
+
+export const authScreens: ScreenRegistry = {
+  SignIn: {component: SignInScreen, path: 'sign-in'},
+};

@@ -1,0 +1,3 @@
+import type {ScreenRegistry} from '../../navigation/screenDefinition';
+
+export const reportScreens: ScreenRegistry = {};

@@ -1,0 +1,36 @@
+import {Fragment, type ReactNode} from 'react';
+
+import {AccessDenied} from '../components/common/AccessDenied';
+import {NoBranchState} from '../components/common/NoBranchState';
+import {Screen} from '../components/common/Screen';
+import {useMember, useOptionalBranch} from '../store/sessionStore';
+import type {ScreenAccess} from './screenDefinition';
+
+export function ScreenGuard({
+  isPermitted,
+  isBranchOptional,
+  children,
+}: ScreenAccess & {children: ReactNode}) {
+  const member = useMember();
+  const branch = useOptionalBranch();
+
+  if (isPermitted && !isPermitted(member)) {
+    return (
+      <Screen title="Plumtill">
+        <AccessDenied />
+      </Screen>
+    );
+  }
+  if (isBranchOptional) {
+    return children;
+  }
+  if (!branch) {
+    return (
+      <Screen>
+        <NoBranchState />
+      </Screen>
+    );
+  }
+  // The key discards the screen's state, such as its filters, when the branch changes.
+  return <Fragment key={branch.id}>{children}</Fragment>;
+}

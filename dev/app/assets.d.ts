@@ -1,0 +1,2 @@
+import '@plumtill/app/src/assets/images';
+import 'expo/types/global';
