@@ -14,6 +14,7 @@ import {OverlayHost} from './src/components/ui';
 import {RootNavigator} from './src/navigation/RootNavigator';
 import {type AppServices, ServicesContext} from './src/services/appServices';
 import {startConnectionMonitor} from './src/services/connectionMonitor';
+import {OfflineProvider} from './src/services/OfflineProvider';
 import {queryClient, queryPersister} from './src/services/queryClient';
 import {restoreSession} from './src/services/session';
 
@@ -46,7 +47,9 @@ export function App({services}: {services: AppServices}) {
         <ServicesContext value={services}>
           <QueryClientProvider client={queryClient}>
             <StatusBar style="light" />
-            <RootNavigator />
+            <OfflineProvider>
+              <RootNavigator />
+            </OfflineProvider>
             <OverlayHost isRoot />
           </QueryClientProvider>
         </ServicesContext>

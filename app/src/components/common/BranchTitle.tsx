@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 
+import {useOpenShift} from '../../services/openShift/hooks';
 import {useBusiness, useOptionalBranch, usePermission} from '../../store/sessionStore';
 import {SIZES, SPACING} from '../../utils/theme';
 import {Icon, SpringPressable, Text} from '../ui';
@@ -10,7 +11,6 @@ export function BranchTitle() {
   const business = useBusiness();
   const branch = useOptionalBranch();
   const canSell = usePermission('sell');
-  const hasOpenShift = false; //WIRE
 
   if (!branch) {
     return (
@@ -19,12 +19,9 @@ export function BranchTitle() {
       </Text>
     );
   }
-  const shiftStatus = hasOpenShift ? 'Shift open' : 'No open shift';
-  const shiftColor = hasOpenShift ? 'onHeaderSuccess' : 'onHeaderSecondary';
   return (
     <SpringPressable
-      aria-label={`${branch.name}, switch branch`}
-      accessibilityHint={canSell ? shiftStatus : undefined}
+      accessibilityHint="Switches branch"
       onPress={() => navigation.navigate('BranchPicker')}
       style={styles.button}>
       <View style={styles.row}>
@@ -33,15 +30,25 @@ export function BranchTitle() {
         </Text>
         <Icon name="expand-more" size={20} color="onHeaderSecondary" />
       </View>
-      {canSell && (
-        <View style={styles.row}>
-          <Icon name={hasOpenShift ? 'lock-open' : 'lock-outline'} size={12} color={shiftColor} />
-          <Text variant="caption" weight="semiBold" color={shiftColor}>
-            {shiftStatus}
-          </Text>
-        </View>
-      )}
+      {canSell && <ShiftStatus />}
     </SpringPressable>
+  );
+}
+
+function ShiftStatus() {
+  const {shift, status} = useOpenShift();
+  const color = shift ? 'onHeaderSuccess' : 'onHeaderSecondary';
+  return (
+    <View style={styles.row}>
+      {status === 'ready' && (
+        <>
+          <Icon name={shift ? 'lock-open' : 'lock-outline'} size={12} color={color} />
+          <Text variant="caption" weight="semiBold" color={color}>
+            {shift ? 'Shift open' : 'No open shift'}
+          </Text>
+        </>
+      )}
+    </View>
   );
 }
 
@@ -52,6 +59,12 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     justifyContent: 'center',
   },
-  row: {flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.xs},
+  row: {
+    minHeight: 16,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+  },
   name: {flexShrink: 1},
 });

@@ -2,6 +2,7 @@ import {useIsFocused, useNavigation, useRoute} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {useQueuedSaleCount} from '../../services/saleQueue/hooks';
 import {useConnectionStore, useIsOnline} from '../../store/connectionStore';
 import {formatCount} from '../../utils/formatNumber';
 import {SIZES, SPACING, TONES, useTheme} from '../../utils/theme';
@@ -38,7 +39,7 @@ export function ConnectionBanner() {
   const isFocused = useIsFocused();
   const isOnline = useIsOnline();
   const hasJustReconnected = useHasJustReconnected();
-  const queuedSaleCount: number = 0; //WIRE
+  const queuedSaleCount = useQueuedSaleCount();
 
   if (!isFocused || (isOnline && !hasJustReconnected && queuedSaleCount === 0)) {
     return null;
