@@ -139,6 +139,7 @@ CREATE TABLE "online_order_lines" (
 	"sku" text NOT NULL,
 	"normalized_sku" text NOT NULL,
 	"variant_id" uuid,
+	"is_reserved" boolean DEFAULT false NOT NULL,
 	"qty" integer NOT NULL,
 	"unit_price" numeric(12, 2) NOT NULL,
 	"line_discount" numeric(12, 2) NOT NULL,
@@ -582,7 +583,9 @@ CREATE INDEX "link_tokens_member_index" ON "link_tokens" USING btree ("member_id
 CREATE UNIQUE INDEX "members_owner_unique" ON "members" USING btree ("business_id") WHERE role = 'owner';--> statement-breakpoint
 CREATE INDEX "online_order_lines_variant_index" ON "online_order_lines" USING btree ("variant_id");--> statement-breakpoint
 CREATE INDEX "online_orders_business_index" ON "online_orders" USING btree ("business_id","sequence");--> statement-breakpoint
-CREATE INDEX "online_orders_branch_index" ON "online_orders" USING btree ("branch_id","status","sequence");--> statement-breakpoint
+CREATE INDEX "online_orders_status_index" ON "online_orders" USING btree ("business_id","status","sequence");--> statement-breakpoint
+CREATE INDEX "online_orders_branch_index" ON "online_orders" USING btree ("branch_id","sequence");--> statement-breakpoint
+CREATE INDEX "online_orders_branch_status_index" ON "online_orders" USING btree ("branch_id","status","sequence");--> statement-breakpoint
 CREATE INDEX "products_name_index" ON "products" USING btree ("business_id","sort_name","id");--> statement-breakpoint
 CREATE INDEX "products_category_index" ON "products" USING btree ("category_id");--> statement-breakpoint
 CREATE INDEX "variants_business_index" ON "variants" USING btree ("business_id","sequence");--> statement-breakpoint

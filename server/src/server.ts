@@ -10,6 +10,7 @@ import {authenticationPlugin} from './plugins/authentication';
 import {errorHandlerPlugin, sendError} from './plugins/errorHandler';
 import {gracefulShutdownPlugin} from './plugins/gracefulShutdown';
 import {createLoggerOptions, type LogStream} from './plugins/logging';
+import {openApiPlugin} from './plugins/openApi';
 import {rateLimitPlugin} from './plugins/rateLimit';
 import {securityHeadersPlugin} from './plugins/securityHeaders';
 import {serializationPlugin} from './plugins/serialization';
@@ -56,6 +57,7 @@ export async function buildServer(options: ServerOptions): Promise<FastifyInstan
   await server.register(authenticationPlugin);
   await server.register(validationPlugin);
   await server.register(serializationPlugin);
+  await server.register(openApiPlugin);
   for (const routes of MODULE_ROUTES) {
     await server.register(routes);
   }

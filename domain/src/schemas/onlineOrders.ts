@@ -13,6 +13,7 @@ import {booleanQuerySchema, pageQuerySchema} from './queryFields';
 import {attrsField, decimalField, timestampField, uuidField} from './responseFields';
 
 export const ONLINE_ORDER_STATUSES = ['new', 'accepted', 'fulfilled', 'rejected'] as const;
+export const PENDING_ORDER_STATUSES = ['new', 'accepted'] as const;
 
 export const onlineOrderSchema = z.object({
   id: uuidField,

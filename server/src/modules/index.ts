@@ -4,7 +4,10 @@ import {businessRoutes} from './business/routes';
 import {healthRoutes} from './health/routes';
 import {homeRoutes} from './home/routes';
 import {ledgerRoutes} from './ledger/routes';
+import {linkRoutes} from './links/routes';
 import {memberRoutes} from './members/routes';
+import {onlineOrderRoutes} from './onlineOrders/routes';
+import {reportRoutes} from './reports/routes';
 import {saleRoutes} from './sales/routes';
 import {shiftRoutes} from './shifts/routes';
 import {warehouseRoutes} from './warehouses/routes';
@@ -17,7 +20,10 @@ export const MODULE_ROUTES = [
   healthRoutes,
   homeRoutes,
   ledgerRoutes,
+  linkRoutes,
   memberRoutes,
+  onlineOrderRoutes,
+  reportRoutes,
   saleRoutes,
   shiftRoutes,
   warehouseRoutes,

@@ -4,6 +4,7 @@ import {type Role, ROLE_PERMISSIONS, type Session} from '@plumtill/domain';
 
 import {createSession} from '../../src/modules/auth/sessions';
 import {authUsers, members} from '../../src/modules/members/tables';
+import {createTestClient} from './client';
 import type {TestServer} from './testServer';
 
 export const PASSWORD = 'correct horse battery';
@@ -95,6 +96,12 @@ export async function createBusinessFixture(testServer: TestServer, branchFields
     return items[0] ?? {qty: 0, reservedQty: 0};
   }
 
+  /** Replaces the store key, and returns a client that sends the new one. */
+  async function connectStore() {
+    const {key} = await owner.post('/business/store-key');
+    return {...createTestClient(testServer.server, {'x-store-key': key}), key};
+  }
+
   return {
     business,
     owner,
@@ -105,6 +112,7 @@ export async function createBusinessFixture(testServer: TestServer, branchFields
     createVariant,
     receiveStock,
     getStockLevel,
+    connectStore,
     getLedger: (query = {}) => owner.get('/ledger', {branchId: branch.id, ...query}),
     openShift: (client = owner, openingFloat = '0') =>
       client.post('/shifts/open', {branchId: branch.id, openingFloat}),

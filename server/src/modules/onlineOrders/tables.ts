@@ -1,6 +1,7 @@
 import {ONLINE_ORDER_STATUSES} from '@plumtill/domain';
 import {sql} from 'drizzle-orm';
 import {
+  boolean,
   check,
   index,
   integer,
@@ -41,7 +42,9 @@ export const onlineOrders = pgTable(
   table => [
     unique('online_orders_external_id_unique').on(table.businessId, table.externalId),
     index('online_orders_business_index').on(table.businessId, table.sequence),
-    index('online_orders_branch_index').on(table.branchId, table.status, table.sequence),
+    index('online_orders_status_index').on(table.businessId, table.status, table.sequence),
+    index('online_orders_branch_index').on(table.branchId, table.sequence),
+    index('online_orders_branch_status_index').on(table.branchId, table.status, table.sequence),
     check('online_orders_sale_check', sql`(status = 'fulfilled') = (sale_id is not null)`),
   ],
 );
@@ -59,6 +62,8 @@ export const onlineOrderLines = pgTable(
     normalizedSku: text().notNull(),
     /** The reserved variant; set on acceptance. */
     variantId: variantIdColumn(),
+    /** Whether acceptance reserved stock; the product's trackStock can change afterwards. */
+    isReserved: boolean().notNull().default(false),
     qty: integer().notNull(),
     unitPrice: amountColumn().notNull(),
     lineDiscount: amountColumn().notNull(),

@@ -8,7 +8,12 @@ import {createIdempotently, type Creation} from '../../db/idempotency';
 import {ConflictError, requireValue} from '../../errors';
 import {assertBranchActive} from '../branches/getBranch';
 import {createShiftNotOpenError, type LockedShift, lockOwnOpenShift} from '../shifts/lockShifts';
-import {getLineVariant, type LockedVariants, lockVariants} from '../stock/lockVariants';
+import {
+  assertVariantActive,
+  getLineVariant,
+  type LockedVariants,
+  lockVariants,
+} from '../stock/lockVariants';
 import {assertStockAvailable, lockStockLevels} from '../stock/stockWriter';
 import {createSales} from './createSales';
 import {findPriceMismatch} from './findPriceMismatch';
@@ -33,11 +38,7 @@ function priceLines(
 ): SaleDraftLine[] {
   const lines = input.lines.map((line, index) => {
     const variant = getLineVariant(variants, line.variantId, index, branch.currency);
-    const {variantId, productName, attrs} = variant;
-    if (variant.archived) {
-      const details = {variantId, productName, attrs};
-      throw new ConflictError('product_archived', `variantId ${variantId} is archived`, details);
-    }
+    assertVariantActive(variant);
     const {qty, lineDiscount, unitPrice = variant.price, taxable = variant.taxable} = line;
     return {variant, qty, lineDiscount, unitPrice, taxable};
   });

@@ -70,11 +70,10 @@ export function assertPaymentValid(total: DecimalSource, payment: Payment): void
   }
 }
 
-/** 422 for a discount above its line, a total above the limit, or a payment that does not fit. */
-export function calculateValidTotals(
+/** 422 for a discount above its line, or a total above the limit. */
+export function calculateBoundedTotals(
   lines: readonly PricedLine[],
   taxRatePct: string,
-  payment: Payment,
 ): SaleTotals {
   const lineIndex = lines.findIndex(line => calculateLineTotal(line).lt(0));
   if (lineIndex !== -1) {
@@ -86,6 +85,16 @@ export function calculateValidTotals(
   if (exceedsAmountLimit(totals.subtotal) || exceedsAmountLimit(totals.total)) {
     throw new ValidationError({lines: `The total can't be more than ${LIMITS.amount}`});
   }
+  return totals;
+}
+
+/** Also 422 for a payment that does not settle the total. */
+export function calculateValidTotals(
+  lines: readonly PricedLine[],
+  taxRatePct: string,
+  payment: Payment,
+): SaleTotals {
+  const totals = calculateBoundedTotals(lines, taxRatePct);
   assertPaymentValid(totals.total, payment);
   return totals;
 }

@@ -4,7 +4,7 @@ import type {AuthenticatedMember} from '../../context';
 import {matchAny} from '../../db/conditions';
 import type {Transaction} from '../../db/database';
 import {type Placeholders, prepareQuery} from '../../db/statements';
-import {createUnknownIdError, ValidationError} from '../../errors';
+import {ConflictError, createUnknownIdError, ValidationError} from '../../errors';
 import {businesses} from '../business/tables';
 import {products, variants} from '../products/tables';
 
@@ -78,4 +78,16 @@ export function getLineVariant(
     );
   }
   return variant;
+}
+
+export function assertVariantActive({
+  archived,
+  variantId,
+  productName,
+  attrs,
+}: LockedVariant): void {
+  if (archived) {
+    const details = {variantId, productName, attrs};
+    throw new ConflictError('product_archived', `variantId ${variantId} is archived`, details);
+  }
 }
