@@ -1,5 +1,6 @@
 export * from './averageCost';
 export * from './codes';
+export * from './costSteps';
 export * from './discounts';
 export * from './expectedCash';
 export * from './limits';
@@ -9,6 +10,7 @@ export * from './refunds';
 export * from './saleTotals';
 export * from './search';
 export * from './typedNumber';
+export * from './variantEditing';
 export * from './variants';
 export * from './schemas/auth';
 export * from './schemas/branches';

@@ -67,6 +67,12 @@ const attributeSchema = z.object({
   values: createArraySchema(nameSchema, LIMITS.productVariantCount, 'values')
     .refine(values => values.length > 0, 'Add at least one value')
     .refine(areNamesDistinct, 'Each value can appear only once'),
+  /** In an update: the values whose variants continue under a new spelling. */
+  renamedValues: createArraySchema(
+    z.object({from: nameSchema, to: nameSchema}),
+    LIMITS.productVariantCount,
+    'values',
+  ).optional(),
 });
 
 const attributesSchema = createArraySchema(attributeSchema, LIMITS.productAttributeCount, 'options')
@@ -79,7 +85,7 @@ const attributesSchema = createArraySchema(attributeSchema, LIMITS.productAttrib
     `A product can have at most ${LIMITS.productVariantCount} variants`,
   );
 
-const variantFieldsSchema = z.object({
+export const updateVariantSchema = z.object({
   /** Blank keeps the current SKU, or generates one for a new variant. */
   sku: optionalNameSchema,
   barcode: optionalNameSchema,
@@ -87,7 +93,9 @@ const variantFieldsSchema = z.object({
   /** Sets avgCost, so a client sends it only when the user changed it. */
   cost: costInputSchema.optional(),
   lowStockLevel: nonNegativeQtyInputSchema.optional(),
+  archived: z.boolean().optional(),
 });
+export type UpdateVariantInput = z.input<typeof updateVariantSchema>;
 
 const productFieldsSchema = z.object({
   name: nameSchema,
@@ -100,7 +108,7 @@ const productFieldsSchema = z.object({
   currency: currencySchema.nullish(),
   /** Values for single variants, matched by attrs. */
   variants: createArraySchema(
-    variantFieldsSchema.extend({attrs: z.record(nameSchema, nameSchema)}),
+    updateVariantSchema.extend({attrs: z.record(nameSchema, nameSchema)}),
     LIMITS.productVariantCount,
     'variants',
   ).optional(),
@@ -111,9 +119,6 @@ export type CreateProductInput = z.input<typeof createProductSchema>;
 
 export const updateProductSchema = productFieldsSchema.extend({archived: z.boolean()}).partial();
 export type UpdateProductInput = z.input<typeof updateProductSchema>;
-
-export const updateVariantSchema = variantFieldsSchema.extend({archived: z.boolean().optional()});
-export type UpdateVariantInput = z.input<typeof updateVariantSchema>;
 
 export const productQuerySchema = archivableQuerySchema.extend({
   search: searchQuerySchema,

@@ -55,8 +55,8 @@ export const variants = pgTable(
       .notNull()
       .references(() => products.id, {onDelete: 'cascade'}),
     attrs: attrsColumn().notNull(),
-    /** getCombinationKey(attrs) */
-    combinationKey: text().notNull(),
+    /** getCombinationKey(attrs); null while the product's attributes lack the combination. */
+    combinationKey: text(),
     position: integer().notNull(),
     sku: text().notNull(),
     /** normalizeSku(sku) */
@@ -69,6 +69,8 @@ export const variants = pgTable(
     price: amountColumn().notNull(),
     avgCost: costColumn().notNull(),
     lastCost: costColumn(),
+    /** The highest cost in the cost history. */
+    highestCost: costColumn().notNull().default('0'),
     /** The version of the latest cost history record; 0 before the first. */
     costVersion: integer().notNull().default(0),
     lowStockLevel: integer().notNull().default(0),

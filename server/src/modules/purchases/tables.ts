@@ -37,6 +37,8 @@ export const purchases = pgTable(
     branchId: branchIdColumn(),
     warehouseId: warehouseIdColumn().notNull(),
     supplierName: text().notNull(),
+    /** normalizeSearchText(supplierName) */
+    normalizedSupplierName: text().notNull(),
     invoiceNumber: text(),
     /** The supplier name and invoice number. */
     searchText: text().notNull(),

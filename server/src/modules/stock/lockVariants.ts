@@ -4,7 +4,7 @@ import type {AuthenticatedMember} from '../../context';
 import {matchAny} from '../../db/conditions';
 import type {Transaction} from '../../db/database';
 import {type Placeholders, prepareQuery} from '../../db/statements';
-import {ConflictError, createUnknownIdError, ValidationError} from '../../errors';
+import {ConflictError, createUnknownIdError, requireValue, ValidationError} from '../../errors';
 import {businesses} from '../business/tables';
 import {products, variants} from '../products/tables';
 
@@ -59,14 +59,18 @@ export async function lockVariants(
   return new Map(ownRows.map(row => [row.variantId, row]));
 }
 
-/** The variant of lines[lineIndex] in a request body; 422 if unknown or in another currency. */
-export function getLineVariant(
+/** For an id that is known to be valid, such as that of a stored line. */
+export function getLockedVariant(lockedVariants: LockedVariants, variantId: string): LockedVariant {
+  return requireValue(lockedVariants.get(variantId), `locked variant ${variantId}`);
+}
+
+/** The variant at fieldPath of a request body; 422 if unknown or in another currency. */
+export function getFieldVariant(
   lockedVariants: LockedVariants,
   variantId: string,
-  lineIndex: number,
+  fieldPath: string,
   currency: string,
 ): LockedVariant {
-  const fieldPath = `lines.${lineIndex}.variantId`;
   const variant = lockedVariants.get(variantId);
   if (!variant) {
     throw createUnknownIdError('item', variantId, fieldPath);
@@ -90,4 +94,13 @@ export function assertVariantActive({
     const details = {variantId, productName, attrs};
     throw new ConflictError('product_archived', `variantId ${variantId} is archived`, details);
   }
+}
+
+export function getLineVariant(
+  lockedVariants: LockedVariants,
+  variantId: string,
+  lineIndex: number,
+  currency: string,
+): LockedVariant {
+  return getFieldVariant(lockedVariants, variantId, `lines.${lineIndex}.variantId`, currency);
 }

@@ -1,0 +1,105 @@
+import {randomUUID} from 'node:crypto';
+
+import {
+  type Purchase,
+  type PurchaseLine,
+  type receivePurchaseSchema,
+  serializeAmount,
+  toDecimal,
+} from '@plumtill/domain';
+import {eq} from 'drizzle-orm';
+import type {z} from 'zod';
+
+import type {MemberContext} from '../../context';
+import {runTransaction, type Transaction} from '../../db/database';
+import {applyCostLines} from '../costs/costWriter';
+import {assertTracksStock} from '../stock/documentLines';
+import {assertVariantActive, getLockedVariant, lockVariants} from '../stock/lockVariants';
+import {lockStockLevels} from '../stock/stockWriter';
+import {assertWarehouseActive} from '../warehouses/getWarehouse';
+import {writeDraft} from './drafts';
+import {getPurchase, type LockedPurchase, lockPurchase, matchPurchaseLines} from './getPurchase';
+import {calculateCheckedTotal, postPurchase, updatePurchaseLines} from './purchaseWriter';
+import {purchases} from './tables';
+
+/** The rest of the order, at the latest costs. It will come with its own invoice and charges. */
+async function createBackorder(
+  tx: Transaction,
+  context: MemberContext,
+  purchase: LockedPurchase,
+  checkedLines: PurchaseLine[],
+): Promise<void> {
+  const {id: backorderOfId, branchId, warehouseId, supplierName} = purchase;
+  const lines = checkedLines
+    .map(line => ({...line, qty: line.orderedQty - line.qty}))
+    .filter(line => line.qty > 0);
+  if (lines.length > 0) {
+    await writeDraft(tx, context, {
+      id: randomUUID(),
+      backorderOfId,
+      branchId,
+      warehouseId,
+      supplierName,
+      otherCharges: '0.00',
+      lines,
+    });
+  }
+}
+
+export function receivePurchase(
+  context: MemberContext,
+  id: string,
+  receipt: z.output<typeof receivePurchaseSchema>,
+): Promise<Purchase> {
+  const {db, member, now} = context;
+  return runTransaction(db, async tx => {
+    const purchase = await lockPurchase(tx, member, id, 'draft');
+    const {warehouseId} = purchase;
+    assertWarehouseActive(purchase.warehouse, 'root');
+    const checkedLines = new Map(
+      matchPurchaseLines(purchase, receipt.lines ?? []).map(({line, input}) => [
+        line.id,
+        {...line, qty: input.qty, unitCost: input.unitCost ?? line.unitCost},
+      ]),
+    );
+    const arrivedLines = purchase.lines
+      .map(line => checkedLines.get(line.id) ?? line)
+      .filter(line => line.qty > 0);
+    const total = calculateCheckedTotal(arrivedLines, purchase.otherCharges);
+
+    const variantIds = purchase.lines.map(line => line.variantId);
+    const stockKeys = arrivedLines.map(({variantId}) => ({variantId, warehouseId}));
+    const [variants] = await Promise.all([
+      lockVariants(tx, member, variantIds, 'no key update'),
+      lockStockLevels(tx, member, stockKeys),
+    ]);
+    for (const {variantId} of arrivedLines) {
+      const variant = getLockedVariant(variants, variantId);
+      assertTracksStock(variant, 'root');
+      assertVariantActive(variant);
+    }
+
+    await updatePurchaseLines(tx, {lines: [...checkedLines.values()]});
+    await tx
+      .update(purchases)
+      .set({status: 'received', total, receivedAt: now, receivedBy: member.id})
+      .where(eq(purchases.id, id));
+    if (receipt.createBackorder) {
+      await createBackorder(tx, context, purchase, [...checkedLines.values()]);
+    }
+    const costVariance = await applyCostLines(
+      tx,
+      context,
+      {kind: 'purchase', purchaseId: id},
+      arrivedLines,
+    );
+    // Read before posting, which holds the branch counter that every sale waits for.
+    const receivedPurchase = await getPurchase(tx, member, id);
+    await postPurchase(tx, context, purchase, {
+      movedLines: arrivedLines,
+      ledgerAmount: serializeAmount(toDecimal(total).neg()),
+      costVariance,
+    });
+    return receivedPurchase;
+  });
+}

@@ -1,0 +1,79 @@
+import type {Purchase, Sale} from '@plumtill/domain';
+
+import {createBusinessFixture} from './fixtures';
+import {START_TIME, type TestServer} from './testServer';
+
+export type InventoryFixture = Awaited<ReturnType<typeof createInventoryFixture>>;
+
+/** A business with a second warehouse and one variant, which the returned functions act on. */
+export async function createInventoryFixture(testServer: TestServer, variantFields = {}) {
+  const fixture = await createBusinessFixture(testServer);
+  const {owner, branch, warehouse} = fixture;
+  const stockroom = await owner.post('/warehouses', {branchId: branch.id, name: 'Stockroom'});
+  const variant = await fixture.createVariant({cost: '0', ...variantFields});
+  const variantId = variant.id;
+  const date = START_TIME.slice(0, 10);
+  let shiftOpening: Promise<unknown> | undefined;
+
+  return {
+    ...fixture,
+    stockroom,
+    variant,
+    variantId,
+    buildPurchase: (fields = {}) => ({
+      warehouseId: warehouse.id,
+      supplierName: 'Mill Supplies',
+      lines: [{variantId, qty: 10, unitCost: '5'}],
+      ...fields,
+    }),
+    buildTransfer: (qty: number, fields = {}) => ({
+      fromWarehouseId: warehouse.id,
+      toWarehouseId: stockroom.id,
+      lines: [{variantId, qty}],
+      ...fields,
+    }),
+    receive: (qty: number, unitCost: string, fields = {}) =>
+      fixture.receiveStock([{variantId, qty, unitCost}], fields),
+    returnToSupplier: (purchase: Purchase, qty: number) =>
+      owner.post(`/purchases/${purchase.id}/return`, {
+        lines: [{purchaseLineId: purchase.lines[0].id, qty}],
+        reason: 'Faulty',
+      }),
+    correctCost: (purchase: Purchase, unitCost: string) =>
+      owner.post(`/purchases/${purchase.id}/correct-cost`, {
+        lines: [{purchaseLineId: purchase.lines[0].id, unitCost}],
+        reason: 'Mistyped',
+      }),
+    count: (line: object) =>
+      owner.post('/stock/count', {
+        warehouseId: warehouse.id,
+        reason: 'Stock count',
+        lines: [{variantId, ...line}],
+      }),
+    async sell(qty: number) {
+      await (shiftOpening ??= fixture.openShift());
+      return owner.post('/sales', fixture.buildSale([{variantId, qty}], {paidCash: '100000'}));
+    },
+    returnSale: (sale: Sale, qty: number) =>
+      owner.post(`/sales/${sale.id}/return`, {lines: [{saleLineId: sale.lines[0].id, qty}]}),
+    async reserve(qty: number) {
+      const {key} = await owner.post('/business/store-key');
+      const response = await testServer.server.inject({
+        method: 'POST',
+        url: '/online-orders/inbound',
+        headers: {'x-store-key': key},
+        payload: {
+          externalId: '1001',
+          customerName: 'Ada',
+          lines: [{sku: variant.sku, qty, unitPrice: '10'}],
+        },
+      });
+      await owner.post(`/online-orders/${response.json().id}/accept`);
+    },
+    getQty: async (warehouseId = warehouse.id) =>
+      (await fixture.getStockLevel(variantId, warehouseId)).qty,
+    getAvgCost: async () => (await owner.get(`/variants/${variantId}`)).avgCost,
+    listCostHistory: () => owner.listAll(`/variants/${variantId}/cost-history`),
+    getReport: (query = {}) => owner.get('/reports', {from: date, to: date, ...query}),
+  };
+}
