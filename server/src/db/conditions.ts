@@ -19,6 +19,11 @@ export function matchAny(
   return sql`${column} = any(${sql.param(values)})`;
 }
 
+/** An equality that no index can serve, so a lookup by id never turns into a scan of a tenant. */
+export function matchWithoutIndex(column: PgColumn, value: Placeholder<string, string>): SQL {
+  return sql`${column} is not distinct from ${value}`;
+}
+
 /** from and to are inclusive local dates in timeZone. */
 export function matchDateRange(
   timestampColumn: PgColumn,

@@ -8,6 +8,7 @@ import {prepareSql} from '../../db/statements';
 import {buildInsert, unnestRows} from '../../db/unnest';
 import {requireValue} from '../../errors';
 import {getLocalDate} from '../../localDate';
+import {applyCostLines} from '../costs/costWriter';
 import {appendLedgerEntries} from '../ledger/appendLedgerEntries';
 import {incrementRollups, type RollupIncrements} from '../reports/incrementRollups';
 import {incrementShiftTotals} from '../shifts/incrementShiftTotals';
@@ -67,12 +68,13 @@ async function restockGoods(
   const lines = plan.lines.flatMap(({restock, saleLineId, qty, saleLine}) => {
     const {variantId, trackStock, restockCost: unitCost} = saleLine;
     return restock && trackStock && variants.get(variantId)?.trackStock
-      ? [{saleLineId, warehouseId, variantId, qty, unitCost}]
+      ? [{id: saleLineId, warehouseId, variantId, qty, unitCost}]
       : [];
   });
   if (lines.length === 0) {
     return;
   }
+  await applyCostLines(tx, context, {kind: 'sale_return', saleId}, lines);
   await lockStockLevels(tx, context.member, lines);
   await applyStockMoves(
     tx,

@@ -6,6 +6,7 @@ import {
   getMinDecimal,
   serializeAmount,
   sumDecimals,
+  sumQty,
   toDecimal,
 } from '@plumtill/domain';
 import type {z} from 'zod';
@@ -20,10 +21,6 @@ export type SaleReturnPlan = ReturnType<typeof planSaleReturn>;
 interface ReturnableSale extends SaleRow {
   lines: SaleLineRow[];
   returns: {refundCash: string; refundCard: string}[];
-}
-
-function sumQty(lines: {qty: number}[]): number {
-  return lines.reduce((sum, line) => sum + line.qty, 0);
 }
 
 function attachSaleLines(sale: ReturnableSale, returnLines: SaleReturnInput['lines']) {

@@ -1,4 +1,4 @@
-import {calculateLineTotal, calculateNetCash, serializeAmount} from '@plumtill/domain';
+import {calculateLineTotal, calculateNetCash, serializeAmount, sumQty} from '@plumtill/domain';
 
 import {getLocalDate} from '../../localDate';
 import type {NewLedgerEntry} from '../ledger/appendLedgerEntries';
@@ -62,7 +62,7 @@ export function buildRollupIncrements({draft, row}: NewSale): RollupIncrements {
   const branchId = draft.branch.id;
   const date = getLocalDate(draft.soldAt, draft.branch.timeZone);
   const {memberId, total, tax, costTotal} = row;
-  const qtySold = draft.lines.reduce((sum, line) => sum + line.qty, 0);
+  const qtySold = sumQty(draft.lines);
   const payments =
     draft.source === 'online'
       ? {onlineTotal: total}

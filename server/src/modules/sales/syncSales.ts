@@ -1,6 +1,7 @@
 import {type OfflineSale, offlineSaleSchema, type Sale, type SyncResult} from '@plumtill/domain';
 import {z} from 'zod';
 
+import {groupBy} from '../../collections';
 import type {MemberContext} from '../../context';
 import {matchAny} from '../../db/conditions';
 import {runTransaction, type Transaction} from '../../db/database';
@@ -106,35 +107,31 @@ function buildDuplicateResult({member}: MemberContext, sale: Sale): SyncResult {
 /** Returns one result per item, in order. An id that repeats in items is a repeat of its first. */
 export function syncSales(context: MemberContext, items: unknown[]): Promise<SyncResult[]> {
   const parsedItems = items.map(item => parseSale(context.member.businessId, item));
-  const firstSales = new Map<string, ParsedSale>();
-  for (const item of parsedItems) {
-    if ('key' in item && !firstSales.has(item.key.id)) {
-      firstSales.set(item.key.id, item);
-    }
-  }
-  const keys = [...firstSales.values()].map(sale => sale.key);
-  const inputs = [...firstSales.values()].map(sale => sale.input);
+  const parsedSales = parsedItems.filter(item => 'key' in item);
+  const salesById = groupBy(parsedSales, sale => sale.key.id);
+  const firstSales = [...salesById.values()].flatMap(sales => sales.slice(0, 1));
+  const keys = firstSales.map(sale => sale.key);
 
   return runTransaction(context.db, async tx => {
     const storedHashes = await claimIds(tx, keys);
-    const repeatedIds = keys
-      .filter(key => storedHashes.get(key.id) === key.requestHash)
-      .map(key => key.id);
-    const newInputs = inputs.filter(input => !storedHashes.has(input.id));
+    const repeatedIds = parsedSales
+      .filter(({key}) => storedHashes.get(key.id) === key.requestHash)
+      .map(({key}) => key.id);
+    const newInputs = firstSales.map(sale => sale.input).filter(({id}) => !storedHashes.has(id));
     const results = [
       ...(await loadSales(tx, repeatedIds)).map(sale => buildDuplicateResult(context, sale)),
       ...(await createOfflineSales(tx, context, newInputs)),
     ];
-    const firstResults = new Map(results.map(result => [result.id, result]));
+    const resultsById = new Map(results.map(result => [result.id, result]));
 
     return parsedItems.map((item): SyncResult => {
       if (!('key' in item)) {
         return item;
       }
       const {id, requestHash} = item.key;
-      const firstSale = firstSales.get(id);
-      const result = firstResults.get(id);
-      if (!result || requestHash !== firstSale?.key.requestHash) {
+      const firstSale = salesById.get(id)?.[0];
+      const result = resultsById.get(id);
+      if (!result || requestHash !== (storedHashes.get(id) ?? firstSale?.key.requestHash)) {
         return buildRejection(id, createIdConflictError(id));
       }
       return result.status === 'created' && item !== firstSale

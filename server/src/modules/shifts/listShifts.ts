@@ -5,7 +5,7 @@ import type {z} from 'zod';
 import type {MemberContext} from '../../context';
 import {matchOptional} from '../../db/conditions';
 import {defineKeyset} from '../../db/pagination';
-import {createUnknownIdError} from '../../errors';
+import {assertBusinessRow} from '../../db/tenancy';
 import {matchBranchScope} from '../branches/getBranch';
 import {members} from '../members/tables';
 import {assertCanViewShiftsOf, selectShifts, serializeShift} from './getShift';
@@ -19,13 +19,7 @@ export async function listShifts(
 ): Promise<Page<Shift>> {
   const {db, member} = context;
   if (query.memberId && query.memberId !== member.id) {
-    const isColleague = and(
-      eq(members.id, query.memberId),
-      eq(members.businessId, member.businessId),
-    );
-    if ((await db.$count(members, isColleague)) === 0) {
-      throw createUnknownIdError('member', query.memberId);
-    }
+    await assertBusinessRow(db, member, members, 'member', query.memberId);
     assertCanViewShiftsOf(member, query.memberId);
   }
   const condition = and(

@@ -3,7 +3,7 @@ import {and, eq, type SQL} from 'drizzle-orm';
 
 import {assertBranchAccess, assertPermission} from '../../access';
 import type {AuthenticatedMember} from '../../context';
-import {matchAny} from '../../db/conditions';
+import {matchAny, matchWithoutIndex} from '../../db/conditions';
 import type {Executor, Transaction} from '../../db/database';
 import {type Placeholders, prepareQuery} from '../../db/statements';
 import {ConflictError, createUnknownIdError, ValidationError} from '../../errors';
@@ -19,7 +19,6 @@ function selectShiftsForUpdate(db: Executor, condition: SQL | undefined) {
   return db
     .select({
       id: shifts.id,
-      businessId: shifts.businessId,
       memberId: shifts.memberId,
       memberName: members.displayName,
       openedAt: shifts.openedAt,
@@ -48,8 +47,12 @@ function selectShiftsForUpdate(db: Executor, condition: SQL | undefined) {
 
 export type LockedShift = Awaited<ReturnType<typeof selectShiftsForUpdate>>[number];
 
-const lockShiftsById = prepareQuery((db, params: Placeholders<{ids: string[]}>) =>
-  selectShiftsForUpdate(db, matchAny(shifts.id, params.ids)).orderBy(shifts.id),
+const lockShiftsById = prepareQuery(
+  (db, params: Placeholders<{businessId: string; ids: string[]}>) =>
+    selectShiftsForUpdate(
+      db,
+      and(matchAny(shifts.id, params.ids), matchWithoutIndex(shifts.businessId, params.businessId)),
+    ).orderBy(shifts.id),
 );
 
 const lockOpenShiftOfMember = prepareQuery((db, params: OpenShiftParams) =>
@@ -62,9 +65,8 @@ export async function lockShifts(
   member: AuthenticatedMember,
   ids: string[],
 ): Promise<Map<string, LockedShift>> {
-  const rows = await lockShiftsById(tx, {ids});
-  const ownRows = rows.filter(row => row.businessId === member.businessId);
-  return new Map(ownRows.map(row => [row.id, row]));
+  const rows = await lockShiftsById(tx, {businessId: member.businessId, ids});
+  return new Map(rows.map(row => [row.id, row]));
 }
 
 export function createShiftNotOpenError(shiftId: string | null) {

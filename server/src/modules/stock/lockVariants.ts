@@ -1,7 +1,7 @@
-import {eq, sql} from 'drizzle-orm';
+import {and, eq, sql} from 'drizzle-orm';
 
 import type {AuthenticatedMember} from '../../context';
-import {matchAny} from '../../db/conditions';
+import {matchAny, matchWithoutIndex} from '../../db/conditions';
 import type {Transaction} from '../../db/database';
 import {type Placeholders, prepareQuery} from '../../db/statements';
 import {ConflictError, createUnknownIdError, requireValue, ValidationError} from '../../errors';
@@ -12,11 +12,10 @@ import {products, variants} from '../products/tables';
 type VariantLockMode = 'share' | 'no key update';
 
 function prepareVariantLock(mode: VariantLockMode) {
-  return prepareQuery((db, params: Placeholders<{variantIds: string[]}>) =>
+  return prepareQuery((db, params: Placeholders<{businessId: string; variantIds: string[]}>) =>
     db
       .select({
         variantId: variants.id,
-        businessId: variants.businessId,
         productId: variants.productId,
         productName: products.name,
         attrs: variants.attrs,
@@ -32,7 +31,12 @@ function prepareVariantLock(mode: VariantLockMode) {
       .from(variants)
       .innerJoin(products, eq(products.id, variants.productId))
       .innerJoin(businesses, eq(businesses.id, variants.businessId))
-      .where(matchAny(variants.id, params.variantIds))
+      .where(
+        and(
+          matchAny(variants.id, params.variantIds),
+          matchWithoutIndex(variants.businessId, params.businessId),
+        ),
+      )
       .orderBy(variants.id)
       .for(mode, {of: variants}),
   );
@@ -53,10 +57,8 @@ export async function lockVariants(
   variantIds: string[],
   mode: VariantLockMode,
 ): Promise<LockedVariants> {
-  const rows = await VARIANT_LOCKS[mode](tx, {variantIds});
-  // In SQL, this filter lets the planner scan all variants of the business in place of the ids.
-  const ownRows = rows.filter(row => row.businessId === member.businessId);
-  return new Map(ownRows.map(row => [row.variantId, row]));
+  const rows = await VARIANT_LOCKS[mode](tx, {businessId: member.businessId, variantIds});
+  return new Map(rows.map(row => [row.variantId, row]));
 }
 
 /** For an id that is known to be valid, such as that of a stored line. */
