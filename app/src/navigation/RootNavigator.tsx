@@ -13,6 +13,8 @@ import {TabNavigator} from './TabNavigator';
 
 const Stack = createStackNavigator();
 const STACK_OPTIONS: StackNavigationOptions = {headerShown: false, cardStyle: {flex: 1}};
+/** Reachable before a branch is picked; queued sales can block signing out from the picker. */
+const PICKER_ROUTES = ['BranchPicker', 'QueuedSales'];
 const DOCUMENT_TITLE = {formatter: () => 'Plumtill'};
 
 function AuthStack() {
@@ -29,7 +31,7 @@ function SignedInStack() {
   const mustPickBranch = useSessionStore(
     state => state.branches.length > 0 && state.activeBranchId === null,
   );
-  const screens = STACK_SCREENS.filter(({name}) => !mustPickBranch || name === 'BranchPicker');
+  const screens = STACK_SCREENS.filter(({name}) => !mustPickBranch || PICKER_ROUTES.includes(name));
   return (
     <ScreenRegistryContext value={SIGNED_IN_SCREENS}>
       <SessionEffects />

@@ -1,8 +1,10 @@
 import {type Branch, LIMITS, type Member, type Profile, type Session} from '@plumtill/domain';
 import {replaceEqualDeep} from '@tanstack/react-query';
 
-import {setIsOnline} from '../store/connectionStore';
+import {setIsOnline, useConnectionStore} from '../store/connectionStore';
+import {resolveConfirmation, showToast} from '../store/overlayStore';
 import {SIGNED_OUT_STATE, useSessionStore} from '../store/sessionStore';
+import {describeErrorBody} from '../utils/errorMessages';
 import {type ApiClient, createApiClient} from './api/apiClient';
 import type {AppServices, TokenStore} from './appServices';
 import {queryClient, removeStoredQueries} from './queryClient';
@@ -15,7 +17,10 @@ export function createSessionApiClient(apiUrl: string, tokenStore: TokenStore): 
   return createApiClient({
     baseUrl: apiUrl,
     getToken: () => useSessionStore.getState().token,
-    onTokenRejected: () => void clearSession(tokenStore),
+    onTokenRejected: () => {
+      showToast(describeErrorBody({code: 'unauthenticated', details: undefined}), 'info');
+      void clearSession(tokenStore);
+    },
     onReachability: setIsOnline,
     onServerTime: serverTime => {
       const offsetMs = serverTime.getTime() - Date.now();
@@ -64,12 +69,15 @@ export async function refreshSession(api: ApiClient, signal?: AbortSignal): Prom
 
 export async function signOut({api, tokenStore}: AppServices): Promise<void> {
   // Without a connection the token cannot be revoked; deleting it still ends the session here.
-  await api.logout().catch(() => undefined);
+  if (useConnectionStore.getState().isOnline) {
+    await api.logout().catch(() => undefined);
+  }
   await clearSession(tokenStore);
 }
 
 async function clearSession(tokenStore: TokenStore): Promise<void> {
   useSessionStore.setState(SIGNED_OUT_STATE);
+  resolveConfirmation(false);
   queryClient.clear();
   await Promise.all([tokenStore.deleteToken(), removeStoredQueries()]);
 }

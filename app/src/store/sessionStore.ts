@@ -20,6 +20,8 @@ export interface SessionState {
   activeBranchId: string | null;
   /** Server time minus device time. */
   serverTimeOffsetMs: number;
+  /** The id of the member who hid the set-up checklist on this device. */
+  onboardingDismissedBy?: string;
 }
 
 export const SIGNED_OUT_STATE = {token: null, profile: null, branches: [], activeBranchId: null};

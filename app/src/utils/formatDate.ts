@@ -66,3 +66,7 @@ export function formatDateRange({from, to}: DateRange): string {
   const isSameYear = from.slice(0, 4) === to.slice(0, 4);
   return `${formatLocalDate(from, isSameYear ? 'd MMM' : undefined)} – ${formatLocalDate(to)}`;
 }
+
+export function getDeviceTimeZone(): string {
+  return new Intl.DateTimeFormat().resolvedOptions().timeZone;
+}

@@ -2,6 +2,7 @@ import {useIsFocused, useNavigation, useRoute} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {useDebouncedValue} from '../../hooks/useDebouncedValue';
 import {useQueuedSaleCount} from '../../services/saleQueue/hooks';
 import {useConnectionStore, useIsOnline} from '../../store/connectionStore';
 import {formatCount} from '../../utils/formatNumber';
@@ -9,6 +10,7 @@ import {SIZES, SPACING, TONES, useTheme} from '../../utils/theme';
 import {Icon, SlideIn, SpringPressable, type Status, Text} from '../ui';
 
 const RECONNECTED_DURATION_MS = 2500;
+const SYNC_GRACE_PERIOD_MS = 2500;
 
 const STATUSES = {
   selling: {tone: 'warning', icon: 'cloud-off', label: 'Offline. Keep selling.'},
@@ -40,8 +42,11 @@ export function ConnectionBanner() {
   const isOnline = useIsOnline();
   const hasJustReconnected = useHasJustReconnected();
   const queuedSaleCount = useQueuedSaleCount();
+  // Every online sale is queued for a moment, which must not move the till's layout.
+  const isSyncOverdue =
+    useDebouncedValue(queuedSaleCount > 0, SYNC_GRACE_PERIOD_MS) && queuedSaleCount > 0;
 
-  if (!isFocused || (isOnline && !hasJustReconnected && queuedSaleCount === 0)) {
+  if (!isFocused || (isOnline && !hasJustReconnected && !isSyncOverdue)) {
     return null;
   }
   const onlineStatus = hasJustReconnected ? STATUSES.reconnected : STATUSES.syncing;

@@ -1,3 +1,4 @@
+import {StackActions, useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -9,13 +10,14 @@ import {Logo} from './Logo';
 interface AuthLayoutProps {
   title: string;
   message?: string;
-  /** With it, a compact header replaces the large logo. */
-  onBack?: () => void;
+  /** Shows the large logo in place of the back button. */
+  isInitialScreen?: boolean;
   children: ReactNode;
 }
 
-export function AuthLayout({title, message, onBack, children}: AuthLayoutProps) {
+export function AuthLayout({title, message, isInitialScreen, children}: AuthLayoutProps) {
   const styles = useStyles();
+  const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView
@@ -26,13 +28,13 @@ export function AuthLayout({title, message, onBack, children}: AuthLayoutProps) 
         bounces={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}>
-        {onBack ? (
+        {!isInitialScreen ? (
           <View style={styles.compactHeader}>
             <IconButton
               icon="arrow-back"
               label="Back"
               color="onHeader"
-              onPress={onBack}
+              onPress={() => navigation.dispatch(StackActions.popTo('SignIn'))}
               style={styles.backButton}
             />
             <Logo size={32} />

@@ -6,7 +6,9 @@ import {Button, Divider} from '../../../components/ui';
 import type {ScreenProps} from '../../../navigation/screenDefinition';
 import {useServices} from '../../../services/appServices';
 import {startSession} from '../../../services/session';
+import {SPACING} from '../../../utils/theme';
 import {AuthLayout} from '../components/AuthLayout';
+import {AUTH_FIELD_PROPS, getNextFieldProps} from '../fieldProps';
 
 export function SignInScreen({navigation}: ScreenProps<'SignIn'>) {
   const services = useServices();
@@ -18,24 +20,17 @@ export function SignInScreen({navigation}: ScreenProps<'SignIn'>) {
   });
 
   return (
-    <AuthLayout title="Welcome back">
+    <AuthLayout title="Welcome back" isInitialScreen>
       <FormTextField
         control={control}
         name="email"
-        label="E-mail"
-        kind="email"
-        icon="mail-outline"
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('password')}
+        {...AUTH_FIELD_PROPS.email}
+        {...getNextFieldProps(() => setFocus('password'))}
       />
       <FormTextField
         control={control}
         name="password"
-        label="Password"
-        kind="password"
-        icon="lock-outline"
-        enterKeyHint="go"
+        {...AUTH_FIELD_PROPS.password}
         onSubmitEditing={submit}
       />
       <Button
@@ -56,9 +51,13 @@ export function SignInScreen({navigation}: ScreenProps<'SignIn'>) {
         label="I have an invite"
         variant="text"
         onPress={() => navigation.navigate('AcceptInvite')}
+        style={styles.invite}
       />
     </AuthLayout>
   );
 }
 
-const styles = StyleSheet.create({forgotPassword: {alignSelf: 'flex-end', margin: -10}});
+const styles = StyleSheet.create({
+  forgotPassword: {alignSelf: 'flex-end', margin: -SPACING.md},
+  invite: {marginVertical: -SPACING.md},
+});

@@ -2,6 +2,7 @@ import {ItemList} from '../../../components/common/ItemList';
 import {NoBranchState} from '../../../components/common/NoBranchState';
 import {Screen} from '../../../components/common/Screen';
 import {ListCard, ListRow, StatusChip} from '../../../components/ui';
+import {useSignOut} from '../../../hooks/useSignOut';
 import type {ScreenProps} from '../../../navigation/screenDefinition';
 import {refreshQueries} from '../../../services/queryClient';
 import {
@@ -16,6 +17,7 @@ export function BranchPickerScreen({navigation}: ScreenProps<'BranchPicker'>) {
   const business = useBusiness();
   const branches = useBranches();
   const activeBranch = useOptionalBranch();
+  const {requestSignOut} = useSignOut();
 
   function selectBranch(activeBranchId: string) {
     if (navigation.canGoBack()) {
@@ -29,6 +31,7 @@ export function BranchPickerScreen({navigation}: ScreenProps<'BranchPicker'>) {
       title="Choose a branch"
       subtitle={business.name}
       leadingAction={activeBranch ? undefined : null}
+      actions={[!activeBranch && {icon: 'logout', label: 'Sign out', onPress: requestSignOut}]}
       isScrollable={false}>
       <ItemList
         items={branches}

@@ -1,11 +1,30 @@
+import {NoBranchState} from '../../../components/common/NoBranchState';
 import {Screen} from '../../../components/common/Screen';
-import {Text} from '../../../components/ui';
-import {useMember} from '../../../store/sessionStore';
+import {Spinner, Text} from '../../../components/ui';
+import {refreshQueries} from '../../../services/queryClient';
+import {useMember, useOptionalBranch} from '../../../store/sessionStore';
+import {ModuleTiles} from '../components/ModuleTiles';
+import {OnboardingChecklist} from '../components/OnboardingChecklist';
+import {TodayFigures} from '../components/TodayFigures';
+import {useOnboarding} from '../useOnboarding';
 
 export function TodayScreen() {
+  const member = useMember();
+  const branch = useOptionalBranch();
+  const {steps, isLoading, dismiss} = useOnboarding();
   return (
-    <Screen>
-      <Text variant="title">Hello, {useMember().displayName}</Text>
+    <Screen onRefresh={refreshQueries}>
+      <Text role="heading" aria-level={2} variant="title" numberOfLines={1}>
+        Hello, {member.displayName}
+      </Text>
+      {steps && <OnboardingChecklist steps={steps} onDismiss={dismiss} />}
+      {branch && (
+        <>
+          <TodayFigures branchId={branch.id} />
+          <ModuleTiles />
+        </>
+      )}
+      {!branch && !steps && (isLoading ? <Spinner /> : <NoBranchState />)}
     </Screen>
   );
 }
