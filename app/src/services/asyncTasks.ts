@@ -43,3 +43,13 @@ export function waitWithTimeout<Result>(
     void promise.then(resolve, reject).finally(() => clearTimeout(timer));
   });
 }
+
+/** Returns a function that runs each task after all earlier ones have settled. */
+export function createTaskQueue() {
+  let lastTask: Promise<unknown> = Promise.resolve();
+  return function enqueueTask<Result>(task: () => Result | Promise<Result>): Promise<Result> {
+    const result = lastTask.then(task, task);
+    lastTask = result;
+    return result;
+  };
+}

@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
 
+import {useFieldFocusTracking} from '../../store/fieldFocusStore';
 import {createThemedStyles, RADIUS, SIZES, SPACING} from '../../utils/theme';
 import {FieldError} from './FieldError';
 import {Icon, type IconName} from './Icon';
@@ -29,6 +30,7 @@ export function Field({
   children,
 }: FieldProps & {isFocused: boolean; isReadOnly?: boolean; children: ReactNode}) {
   const styles = useStyles();
+  useFieldFocusTracking(isFocused);
   return (
     <View style={[styles.field, style]}>
       {!isLabelHidden && <Text variant="label">{label}</Text>}

@@ -6,6 +6,11 @@ import {ToastView} from './ToastView';
 
 const useHostStore = create<{hostIds: string[]}>(() => ({hostIds: []}));
 
+export function useOpenSheetCount(): number {
+  // The first host is the root's.
+  return useHostStore(({hostIds}) => hostIds.length - 1);
+}
+
 /**
  * A native modal covers everything outside it, and iOS presents a second one only from inside the
  * first. So the app's root and each sheet have a host, and the topmost shows toasts and dialogs.
