@@ -27,7 +27,9 @@ export const ledgerEntrySchema = z.object({
 });
 export type LedgerEntry = z.infer<typeof ledgerEntrySchema>;
 
-export const ledgerPageSchema = createPageSchema(ledgerEntrySchema).extend({balance: decimalField});
+export const ledgerPageSchema = createPageSchema(
+  ledgerEntrySchema.extend({saleNumber: z.int().nullable()}),
+).extend({balance: decimalField});
 export type LedgerPage = z.infer<typeof ledgerPageSchema>;
 
 export const createLedgerEntrySchema = z.object({

@@ -1,3 +1,10 @@
-import type {ScreenRegistry} from '../../navigation/screenDefinition';
+import {requirePermission, type ScreenRegistry} from '../../navigation/screenDefinition';
+import {LedgerEntryFormScreen} from './screens/LedgerEntryFormScreen';
+import {LedgerScreen} from './screens/LedgerScreen';
 
-export const financeScreens: ScreenRegistry = {};
+const isPermitted = requirePermission('view_finance');
+
+export const financeScreens: ScreenRegistry = {
+  Ledger: {component: LedgerScreen, path: 'finance', isPermitted},
+  LedgerEntryForm: {component: LedgerEntryFormScreen, path: 'finance/form', isPermitted},
+};

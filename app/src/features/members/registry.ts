@@ -1,3 +1,10 @@
-import type {ScreenRegistry} from '../../navigation/screenDefinition';
+import {requirePermission, type ScreenRegistry} from '../../navigation/screenDefinition';
+import {MemberFormScreen} from './screens/MemberFormScreen';
+import {MemberListScreen} from './screens/MemberListScreen';
 
-export const memberScreens: ScreenRegistry = {};
+const isPermitted = requirePermission('manage_users');
+
+export const memberScreens: ScreenRegistry = {
+  Members: {component: MemberListScreen, path: 'users', isPermitted},
+  MemberForm: {component: MemberFormScreen, path: 'users/form', isPermitted},
+};

@@ -1,3 +1,10 @@
-import type {ScreenRegistry} from '../../navigation/screenDefinition';
+import {requirePermission, type ScreenRegistry} from '../../navigation/screenDefinition';
+import {ReportScreen} from './screens/ReportScreen';
 
-export const reportScreens: ScreenRegistry = {};
+export const reportScreens: ScreenRegistry = {
+  Reports: {
+    component: ReportScreen,
+    path: 'reports',
+    isPermitted: requirePermission('view_reports'),
+  },
+};

@@ -1,5 +1,5 @@
 import type {LedgerPage, ledgerQuerySchema} from '@plumtill/domain';
-import {and, eq} from 'drizzle-orm';
+import {and, eq, getTableColumns} from 'drizzle-orm';
 import type {z} from 'zod';
 
 import type {MemberContext} from '../../context';
@@ -7,6 +7,7 @@ import {matchDateRange, matchOptional} from '../../db/conditions';
 import {defineKeyset} from '../../db/pagination';
 import {getBranch} from '../branches/getBranch';
 import {branchCounters} from '../branches/tables';
+import {sales} from '../sales/tables';
 import {ledgerEntries} from './tables';
 
 const keyset = defineKeyset('desc', {
@@ -25,8 +26,12 @@ export async function listLedgerEntries(
     matchOptional(ledgerEntries.kind, query.kind),
     matchDateRange(ledgerEntries.createdAt, query, branch.timeZone),
   );
+  const select = db
+    .select({...getTableColumns(ledgerEntries), saleNumber: sales.number})
+    .from(ledgerEntries)
+    .leftJoin(sales, eq(sales.id, ledgerEntries.refId));
   const [page, [counters]] = await Promise.all([
-    keyset.fetchPage(db.select().from(ledgerEntries), condition, query),
+    keyset.fetchPage(select, condition, query),
     db.select().from(branchCounters).where(eq(branchCounters.branchId, branch.id)),
   ]);
   return {...page, balance: counters?.balance ?? '0.00'};
