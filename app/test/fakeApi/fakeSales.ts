@@ -10,6 +10,7 @@ import {
   getReceiptCode,
   type OfflineSale,
   offlineSaleSchema,
+  REVIEW_REASONS,
   type ReviewReason,
   type Sale,
   saleSummarySchema,
@@ -165,7 +166,9 @@ function syncSale(state: FakeState, request: OfflineSale): SyncResult {
   try {
     const input = parseInput(offlineSaleSchema, request);
     const original = findOriginalSale(state, input);
-    const sale = original ?? recordSale(state, input, [...listFindings(state, input).keys()]);
+    const findings = listFindings(state, input);
+    const reviewReasons = REVIEW_REASONS.filter(reason => findings.has(reason));
+    const sale = original ?? recordSale(state, input, reviewReasons);
     return {id: sale.id, status: original ? 'duplicate' : 'created', sale};
   } catch (error) {
     if (error instanceof ApiError) {

@@ -1,3 +1,5 @@
+import appConfig from '../../app.json';
+import withAsyncStorageSize from '../../plugins/withAsyncStorageSize';
 import {createSaleDraft, createTestDevice} from './testDevice';
 
 const ATTRIBUTES = [
@@ -115,4 +117,19 @@ it('writes no key above 1 MB for a product with the longest permitted text', asy
   const byteCounts = [...device.entries.values()].map(text => Buffer.byteLength(text));
   expect(device.catalog.store.getState().variantCount).toBe(1000);
   expect(Math.max(...byteCounts)).toBeLessThan(1_000_000);
+});
+
+it("raises Android's storage limit to 50 MB", async () => {
+  const [, options] = appConfig.expo.plugins.find(
+    ([name]) => name === './plugins/withAsyncStorageSize',
+  );
+  const config = withAsyncStorageSize({...appConfig.expo}, options);
+
+  const {modResults} = await config.mods.android.gradleProperties({
+    ...config,
+    modRequest: {},
+    modResults: [],
+  });
+
+  expect(modResults).toEqual([{type: 'property', key: 'AsyncStorage_db_size_in_MB', value: '50'}]);
 });

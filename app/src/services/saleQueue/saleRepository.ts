@@ -106,14 +106,19 @@ export function createSaleRepository(storage: RecordStorage) {
   /**
    * The stored cart may still hold the id of its till's last sale. That sale stays in storage
    * after its confirmation, or a restart would offer the paid cart again.
+   * Returns the sales whose queue records can be removed.
    */
-  async function storeLastSales(confirmedSales: readonly LocalSale[]): Promise<void> {
+  async function storeLastSales(confirmedSales: readonly LocalSale[]): Promise<LocalSale[]> {
+    const removableSales = new Set(confirmedSales);
     for (const [key, sale] of new Map(confirmedSales.map(sale => [getLastSaleKey(sale), sale]))) {
       if (sale.sequence > (lastSaleSequences.get(key) ?? 0)) {
-        await storage.writeRecord(key, toSaleRecord(sale));
-        lastSaleSequences.set(key, sale.sequence);
+        await storage.writeRecord(key, toSaleRecord(sale)).then(
+          () => lastSaleSequences.set(key, sale.sequence),
+          () => removableSales.delete(sale),
+        );
       }
     }
+    return [...removableSales];
   }
 
   /** Never rejects: a record that outlives its confirmation is only sent again as a duplicate. */
@@ -123,8 +128,8 @@ export function createSaleRepository(storage: RecordStorage) {
       const serverSale = serverSalesById.get(sale.id);
       return serverSale ? {...sale, number: serverSale.number, soldAt: serverSale.soldAt} : [];
     });
-    await storeLastSales(confirmedSales).catch(() => undefined);
-    await storage.removeRecords(confirmedSales.map(getSaleKey)).catch(() => undefined);
+    const removableSales = await storeLastSales(confirmedSales);
+    await storage.removeRecords(removableSales.map(getSaleKey)).catch(() => undefined);
     store.setState(state => ({
       sales: state.sales.filter(sale => !serverSalesById.has(sale.id)),
       confirmedSales: [...state.confirmedSales, ...confirmedSales],
