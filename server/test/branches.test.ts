@@ -3,6 +3,7 @@ import {randomUUID} from 'node:crypto';
 import {describe, expect, it} from 'vitest';
 
 import {createBusinessFixture} from './support/fixtures';
+import {buildConflict, buildFieldErrors} from './support/refusals';
 import {setUpTestServer} from './support/testServer';
 
 const testServer = setUpTestServer();
@@ -34,7 +35,7 @@ describe('POST /branches', () => {
     const other = await createBusinessFixture(testServer);
     const input = {...BRANCH, id: randomUUID()};
     await owner.post('/branches', input);
-    const conflict = {status: 409, body: {code: 'id_conflict'}};
+    const conflict = buildConflict('id_conflict');
     expect(await owner.send('POST', '/branches', {...input, name: 'Pier'})).toMatchObject(conflict);
     expect(await other.owner.send('POST', '/branches', input)).toMatchObject(conflict);
   });
@@ -49,5 +50,55 @@ describe('POST /branches', () => {
       taxRatePct: 'Enter 100 or less',
       timeZone: 'Required',
     });
+  });
+});
+
+describe('changing a branch', () => {
+  it('fixes the currency and blocks deletion once it has records, but archives', async () => {
+    const {owner, branch, openShift} = await createBusinessFixture(testServer);
+    const path = `/branches/${branch.id}`;
+    await openShift();
+    expect(await owner.send('PATCH', path, {currency: 'USD'})).toMatchObject(
+      buildFieldErrors({
+        currency: "This branch already has records in GBP, so its currency can't change",
+      }),
+    );
+    expect(await owner.send('DELETE', path)).toMatchObject(buildConflict('has_records'));
+    expect(await owner.patch(path)).toEqual(branch);
+    await owner.patch(path, {currency: 'GBP', archived: true});
+    expect(await owner.listAll('/branches')).toEqual([]);
+    expect(await owner.listAll('/branches', {includeArchived: true})).toEqual([
+      {...branch, archived: true},
+    ]);
+  });
+
+  it('moves the home currency with a corrected first branch, and keeps its warehouse', async () => {
+    const {owner, branch, createVariant} = await createBusinessFixture(testServer);
+    await createVariant();
+    await owner.patch(`/branches/${branch.id}`, {currency: 'USD'});
+    expect((await owner.get('/me')).business.homeCurrency).toBe('USD');
+    expect(await owner.listAll('/catalog', {branchId: branch.id})).toHaveLength(1);
+    expect(await owner.listAll('/warehouses')).toMatchObject([{currency: 'USD'}]);
+  });
+
+  it('leaves products in the previous home currency while another branch uses it', async () => {
+    const {owner, branch, createBranch, createVariant} = await createBusinessFixture(testServer);
+    await createBranch();
+    const {productId} = await createVariant();
+    await owner.patch(`/branches/${branch.id}`, {currency: 'USD'});
+    expect((await owner.get(`/products/${productId}`)).currency).toBe('GBP');
+  });
+
+  it("deletes an unused branch with its warehouses and its members' access", async () => {
+    const {owner, branch, createBranch, createMember} = await createBusinessFixture(testServer);
+    await createBranch({currency: 'EUR'});
+    const cashier = await createMember('cashier');
+    expect(await cashier.listAll('/branches')).toEqual([branch]);
+    expect(await owner.send('DELETE', `/branches/${branch.id}`)).toEqual({status: 204});
+    expect(await cashier.get('/me')).toMatchObject({
+      member: {branchIds: []},
+      business: {homeCurrency: 'EUR'},
+    });
+    expect(await owner.listAll('/warehouses')).toMatchObject([{currency: 'EUR'}]);
   });
 });

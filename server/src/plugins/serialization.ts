@@ -5,23 +5,21 @@ import {z} from 'zod';
 
 type Serializer = (payload: unknown) => string;
 
-function removeCostFields({jsonSchema}: {jsonSchema: z.core.JSONSchema.BaseSchema}): void {
-  const {properties = {}} = jsonSchema;
-  for (const [name, property] of Object.entries(properties)) {
-    if (typeof property === 'object' && property[COST_FIELD_KEYWORD]) {
-      delete properties[name];
-    }
-  }
+function removeCostFields(jsonSchema: Schema): Schema {
+  const text = JSON.stringify(jsonSchema, (_key, value: Record<string, unknown> | null) =>
+    value?.[COST_FIELD_KEYWORD] ? undefined : value,
+  );
+  return JSON.parse(text) as Schema;
 }
 
 /** A serializer writes only the fields of its schema. Each is compiled on first use. */
-function createSerializerCache(override?: typeof removeCostFields) {
+function createSerializerCache(transformSchema = (jsonSchema: Schema) => jsonSchema) {
   const serializers = new WeakMap<z.ZodType, Serializer>();
   return (schema: z.ZodType): Serializer => {
     // OpenAPI 3.0 writes `nullable` in place of `anyOf`, which would validate every value.
     const serializer =
       serializers.get(schema) ??
-      buildStringify(z.toJSONSchema(schema, {target: 'openapi-3.0', override}) as Schema);
+      buildStringify(transformSchema(z.toJSONSchema(schema, {target: 'openapi-3.0'}) as Schema));
     serializers.set(schema, serializer);
     return serializer;
   };
