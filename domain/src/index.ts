@@ -10,6 +10,7 @@ export * from './expectedCash';
 export * from './limits';
 export * from './money';
 export * from './permissions';
+export * from './purchaseChecks';
 export * from './refunds';
 export * from './saleTotals';
 export * from './search';

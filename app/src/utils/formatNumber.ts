@@ -1,4 +1,4 @@
-import {type DecimalSource, roundAmount, toDecimal} from '@plumtill/domain';
+import {type DecimalSource, roundAmount, sumQty, toDecimal} from '@plumtill/domain';
 
 const MINUS_SIGN = '−';
 const MAX_COST_DISPLAY_SCALE = 4;
@@ -62,4 +62,9 @@ export function formatSignedQty(qty: number): string {
 /** "1 sale", "1,200 sales". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${formatQty(count)} ${count === 1 ? singular : plural}`;
+}
+
+/** "2 lines · 15 items" */
+export function formatLineCount(lines: readonly {qty: number}[]): string {
+  return `${formatCount(lines.length, 'line')} · ${formatCount(sumQty(lines), 'item')}`;
 }

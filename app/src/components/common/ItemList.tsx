@@ -1,5 +1,5 @@
-import {FlashList} from '@shopify/flash-list';
-import type {ReactElement, ReactNode} from 'react';
+import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import type {ReactElement, ReactNode, Ref} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {usePullToRefresh} from '../../hooks/usePullToRefresh';
@@ -13,12 +13,13 @@ export interface ItemListProps<Item> {
   /** Rows are recycled, so they must not keep state of their own. */
   renderItem: (item: Item, index: number) => ReactNode;
   getKey: (item: Item) => string;
-  empty: ReactElement;
+  empty?: ReactElement;
   /** Scrolls with the items. */
   header?: ReactNode;
   footer?: ReactElement | null;
   onRefresh?: () => Promise<unknown>;
   onEndReached?: () => void;
+  ref?: Ref<FlashListRef<Item>>;
 }
 
 export function ItemList<Item>({
@@ -30,10 +31,12 @@ export function ItemList<Item>({
   footer,
   onRefresh,
   onEndReached,
+  ref,
 }: ItemListProps<Item>) {
   const refreshProps = usePullToRefresh(onRefresh);
   return (
     <FlashList
+      ref={ref}
       tabIndex={0}
       data={items}
       keyExtractor={getKey}

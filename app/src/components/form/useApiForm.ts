@@ -18,6 +18,8 @@ interface ApiFormOptions<Values extends FieldValues, Output, Result> extends Api
   /** Names the field or line at path, for the toast of an error that no mounted field shows. */
   getFieldLabel?: (path: string) => string | undefined;
   shouldConfirmLeave?: boolean;
+  /** True while state that is kept outside the form has unsaved edits. */
+  hasUnsavedState?: boolean;
 }
 
 function getLineLabel(path: string): string | undefined {
@@ -32,6 +34,7 @@ export function useApiForm<Values extends FieldValues, Output, Result>({
   values,
   getFieldLabel = getLineLabel,
   shouldConfirmLeave = true,
+  hasUnsavedState = false,
   ...actionOptions
 }: ApiFormOptions<Values, Output, Result>) {
   const form = useForm<Values, unknown, Output>({
@@ -40,7 +43,7 @@ export function useApiForm<Values extends FieldValues, Output, Result>({
     values,
     resetOptions: values && {keepDirtyValues: true},
   });
-  const {isDirty} = form.formState;
+  const isDirty = form.formState.isDirty || hasUnsavedState;
   const allowLeaving = useLeaveConfirmation(shouldConfirmLeave && isDirty);
 
   function reportHiddenError(errors: [path: string, message: string][]) {

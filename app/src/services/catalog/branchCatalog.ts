@@ -1,6 +1,7 @@
-import {type CatalogItem, type CatalogQuery, LIMITS, type Page} from '@plumtill/domain';
+import {type CatalogItem, type CatalogQuery, LIMITS} from '@plumtill/domain';
 
 import type {ApiClient} from '../api/apiClient';
+import {fetchAllPages} from '../api/fetchAllPages';
 import {serializeTask, waitWithTimeout} from '../asyncTasks';
 import {selectUsedCategories} from './catalogCategories';
 import type {CatalogVariant, StockDeduction} from './catalogTypes';
@@ -20,17 +21,6 @@ export interface BranchCatalogOptions extends LocalCatalogOptions {
 }
 
 export type BranchCatalog = ReturnType<typeof createBranchCatalog>;
-
-async function fetchAllPages<Item>(fetchPage: (cursor?: string) => Promise<Page<Item>>) {
-  const items: Item[] = [];
-  let cursor: string | undefined;
-  do {
-    const page = await fetchPage(cursor);
-    items.push(...page.items);
-    cursor = page.nextCursor ?? undefined;
-  } while (cursor);
-  return items;
-}
 
 /** A local catalog that refreshes itself from the server. No refresh rejects. */
 export function createBranchCatalog(options: BranchCatalogOptions) {
