@@ -3,7 +3,7 @@ import {useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {useDebouncedValue} from '../../hooks/useDebouncedValue';
-import {useQueuedSaleCount} from '../../services/saleQueue/hooks';
+import {useFailedSaleCount, useQueuedSaleCount} from '../../services/saleQueue/hooks';
 import {useConnectionStore, useIsOnline} from '../../store/connectionStore';
 import {formatCount} from '../../utils/formatNumber';
 import {SIZES, SPACING, TONES, useTheme} from '../../utils/theme';
@@ -17,6 +17,7 @@ const STATUSES = {
   readOnly: {tone: 'warning', icon: 'cloud-off', label: 'Offline. Read-only.'},
   reconnected: {tone: 'success', icon: 'cloud-done', label: 'Back online'},
   syncing: {tone: 'info', icon: 'sync', label: 'Syncing'},
+  failed: {tone: 'danger', icon: 'sync-problem', label: 'Sync problem'},
 } satisfies Record<string, Status>;
 
 function useHasJustReconnected(): boolean {
@@ -42,14 +43,16 @@ export function ConnectionBanner() {
   const isOnline = useIsOnline();
   const hasJustReconnected = useHasJustReconnected();
   const queuedSaleCount = useQueuedSaleCount();
+  const failedSaleCount = useFailedSaleCount();
   // Every online sale is queued for a moment, which must not move the till's layout.
   const isSyncOverdue =
     useDebouncedValue(queuedSaleCount > 0, SYNC_GRACE_PERIOD_MS) && queuedSaleCount > 0;
 
-  if (!isFocused || (isOnline && !hasJustReconnected && !isSyncOverdue)) {
+  if (!isFocused || (isOnline && !hasJustReconnected && !isSyncOverdue && failedSaleCount === 0)) {
     return null;
   }
-  const onlineStatus = hasJustReconnected ? STATUSES.reconnected : STATUSES.syncing;
+  const syncStatus = failedSaleCount > 0 ? STATUSES.failed : STATUSES.syncing;
+  const onlineStatus = hasJustReconnected ? STATUSES.reconnected : syncStatus;
   const offlineStatus = routeName === 'Sell' ? STATUSES.selling : STATUSES.readOnly;
   const {tone, icon, label} = isOnline ? onlineStatus : offlineStatus;
   const {foreground, background} = TONES[tone];
@@ -60,10 +63,12 @@ export function ConnectionBanner() {
         <Text variant="label" color={foreground} style={styles.label}>
           {label}
         </Text>
-        {queuedSaleCount > 0 && routeName !== 'QueuedSales' && (
+        {queuedSaleCount + failedSaleCount > 0 && routeName !== 'QueuedSales' && (
           <SpringPressable onPress={() => navigation.navigate('QueuedSales')} style={styles.link}>
             <Text variant="label" color={foreground}>
-              {formatCount(queuedSaleCount, 'sale')} queued
+              {queuedSaleCount > 0
+                ? `${formatCount(queuedSaleCount, 'sale')} queued`
+                : `${formatCount(failedSaleCount, 'sale')} to check`}
             </Text>
             <Icon name="chevron-right" size={18} color={foreground} />
           </SpringPressable>

@@ -2,7 +2,7 @@ import {type CatalogItem, type CatalogQuery, LIMITS} from '@plumtill/domain';
 
 import type {ApiClient} from '../api/apiClient';
 import {fetchAllPages} from '../api/fetchAllPages';
-import {serializeTask, waitWithTimeout} from '../asyncTasks';
+import {createTaskQueue, serializeTask, waitWithTimeout} from '../asyncTasks';
 import {selectUsedCategories} from './catalogCategories';
 import type {CatalogVariant, StockDeduction} from './catalogTypes';
 import {createLocalCatalog, type LocalCatalogOptions, type QtyResolver} from './localCatalog';
@@ -30,7 +30,7 @@ export function createBranchCatalog(options: BranchCatalogOptions) {
   const uncertainSaleLists = new Set<StockDeduction[]>();
   /** Lookups that ended during the current whole refresh, and so may be newer than its pages. */
   const newerItems = new Map<string, CatalogItem | undefined>();
-  let lastUpdate = Promise.resolve();
+  const enqueueUpdate = createTaskQueue();
   let refreshCount = 0;
 
   /**
@@ -65,13 +65,10 @@ export function createBranchCatalog(options: BranchCatalogOptions) {
     uncertainSaleLists.add(uncertainSales);
     const result = await fetchResult().catch(() => undefined);
     if (result) {
-      lastUpdate = lastUpdate.then(() => applyResult(result, createQtyResolver(uncertainSales)));
-      await lastUpdate;
-    }
-    uncertainSaleLists.delete(uncertainSales);
-    if (result) {
+      await enqueueUpdate(() => applyResult(result, createQtyResolver(uncertainSales)));
       await local.save();
     }
+    uncertainSaleLists.delete(uncertainSales);
   }
 
   function fetchItems(query: Partial<CatalogQuery> = {}): Promise<CatalogItem[]> {

@@ -4,7 +4,7 @@ import {useStore} from 'zustand';
 import {useActiveBranch, useBusiness, useMember, useSessionStore} from '../../store/sessionStore';
 import {useOfflineServices} from '../OfflineProvider';
 import type {LocalSale, SaleDraft} from './localSale';
-import {selectPendingSales} from './saleAccess';
+import {getSyncStatus, selectPendingSales, selectVisibleSales} from './saleSelectors';
 import type {SaleQueue} from './saleQueue';
 import type {SaleQueueState} from './saleRepository';
 
@@ -36,6 +36,18 @@ export function useLocalSale(saleId: string): LocalSale | undefined {
 export function useQueuedSaleCount(): number {
   const member = useSessionStore(state => state.profile?.member);
   return useSaleQueueState(state => selectPendingSales(state.sales, member).length);
+}
+
+/** The rejected and unreadable sales that no manager has dismissed. */
+export function useFailedSaleCount(): number {
+  const member = useSessionStore(state => state.profile?.member);
+  return useSaleQueueState(state => {
+    const {sales, unreadableSales} = selectVisibleSales(state, member);
+    return (
+      sales.filter(sale => getSyncStatus(sale) === 'rejected').length +
+      unreadableSales.filter(sale => !sale.isDismissed).length
+    );
+  });
 }
 
 function describeBlock(saleCount: number, action: string): string | null {

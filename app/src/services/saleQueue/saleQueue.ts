@@ -157,6 +157,15 @@ export function createSaleQueue(options: SaleQueueOptions) {
     await sync.syncSales();
   }
 
-  const {store, load, findSale} = repository;
-  return {...sync, store, load, findSale, submitSale, dismissRejection, resendSale};
+  const {store, load, findSale, dismissUnreadableSale} = repository;
+  return {
+    ...sync,
+    store,
+    load,
+    findSale,
+    submitSale,
+    dismissRejection,
+    dismissUnreadableSale,
+    resendSale,
+  };
 }

@@ -8,11 +8,14 @@ import {saleRecordSchema, toSaleRecord} from './saleRecord';
 
 const SALE_KEY_PREFIX = 'sale:';
 const LAST_SALE_KEY_PREFIX = 'last-sale:';
+/** An unreadable record is never rewritten, so its dismissal has a key of its own. */
+const DISMISSAL_KEY_PREFIX = 'dismissed-sale:';
 
 export interface UnreadableSale {
   id: string;
   businessId: string;
   text: string;
+  isDismissed: boolean;
 }
 
 export interface SaleQueueState {
@@ -57,15 +60,17 @@ export function createSaleRepository(storage: RecordStorage) {
   }
 
   const load = memoizeTask(async () => {
-    const [records, lastSaleRecords] = await Promise.all([
+    const [records, lastSaleRecords, dismissalKeys] = await Promise.all([
       readSales(SALE_KEY_PREFIX),
       readSales(LAST_SALE_KEY_PREFIX),
+      storage.listKeys(DISMISSAL_KEY_PREFIX),
     ]);
     const sales = records.flatMap(record => record.value ?? []).sort(compareSequences);
     const confirmedSales = lastSaleRecords.flatMap(record => record.value ?? []);
     const unreadableSales = records.flatMap(record => {
       const [, businessId = '', id = ''] = record.key.split(':');
-      return record.status === 'unreadable' ? {id, businessId, text: record.text} : [];
+      const isDismissed = dismissalKeys.includes(DISMISSAL_KEY_PREFIX + id);
+      return record.status === 'unreadable' ? {id, businessId, text: record.text, isDismissed} : [];
     });
     confirmedSales.forEach(sale => lastSaleSequences.set(getLastSaleKey(sale), sale.sequence));
     lastSequence = Math.max(sales.at(-1)?.sequence ?? 0, ...lastSaleSequences.values());
@@ -95,6 +100,15 @@ export function createSaleRepository(storage: RecordStorage) {
     await storage.writeRecord(getSaleKey(sale), toSaleRecord(updatedSale));
     store.setState(state => ({
       sales: state.sales.map(other => (other.id === sale.id ? updatedSale : other)),
+    }));
+  }
+
+  async function dismissUnreadableSale(saleId: string): Promise<void> {
+    await storage.writeRecord(DISMISSAL_KEY_PREFIX + saleId, null);
+    store.setState(state => ({
+      unreadableSales: state.unreadableSales.map(sale =>
+        sale.id === saleId ? {...sale, isDismissed: true} : sale,
+      ),
     }));
   }
 
@@ -136,5 +150,14 @@ export function createSaleRepository(storage: RecordStorage) {
     }));
   }
 
-  return {store, load, findSale, addSale, setRejection, removeSale, confirmSales};
+  return {
+    store,
+    load,
+    findSale,
+    addSale,
+    setRejection,
+    dismissUnreadableSale,
+    removeSale,
+    confirmSales,
+  };
 }

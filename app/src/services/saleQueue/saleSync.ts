@@ -4,7 +4,7 @@ import type {ApiClient} from '../api/apiClient';
 import {ApiError} from '../api/ApiError';
 import {serializeTask} from '../asyncTasks';
 import {type LocalSale, toOfflineSale} from './localSale';
-import {selectPendingSales} from './saleAccess';
+import {selectPendingSales} from './saleSelectors';
 import type {SaleRepository} from './saleRepository';
 
 /** Holds a sale with the most lines permitted, and is below the 1 MB default of common proxies. */
