@@ -1,0 +1,23 @@
+import {calculatePurchaseTotal, sumQty} from '@plumtill/domain';
+
+import {type LineStore, toCostedQty, useLines} from '../../../components/common/lineEditor';
+import {ValueRow} from '../../../components/ui';
+import {useBranchFormat} from '../../../hooks/useBranchFormat';
+import {formatCount} from '../../../utils/formatNumber';
+
+interface PurchaseTotalProps {
+  store: LineStore;
+  label?: string;
+  otherCharges?: string;
+}
+
+export function PurchaseTotal({store, label = 'Total', otherCharges = '0'}: PurchaseTotalProps) {
+  const format = useBranchFormat();
+  const lines = useLines(store).map(toCostedQty);
+  return (
+    <ValueRow
+      label={`${label} for ${formatCount(sumQty(lines), 'item')}`}
+      value={format.formatAmount(calculatePurchaseTotal(lines, otherCharges))}
+    />
+  );
+}
