@@ -18,6 +18,18 @@ export interface VariantAssignment<Variant> {
   removedVariants: Variant[];
 }
 
+// A comma separates values, except in a half size: "38,5", or "7,5" in a list that has spaces.
+const VALUE_SEPARATOR = /(?!(?<=\d\d),5(?!\w))[,;،，、\n\t]/;
+const SPACED_VALUE_SEPARATOR = /(?!(?<=\d),5(?!\d))[,;،，、\n\t]/;
+
+/** Reads a typed list of attribute values, such as "S, M, L". */
+export function splitAttributeValues(text: string): string[] {
+  return text
+    .split(/[,;]\s+\S/.test(text) ? SPACED_VALUE_SEPARATOR : VALUE_SEPARATOR)
+    .map(value => value.trim())
+    .filter(Boolean);
+}
+
 export function isSameName(first: string, second: string): boolean {
   return first.toLowerCase() === second.toLowerCase();
 }

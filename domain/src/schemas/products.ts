@@ -13,7 +13,7 @@ import {
   nonNegativeQtyInputSchema,
   optionalNameSchema,
 } from './inputFields';
-import {searchQuerySchema} from './queryFields';
+import {booleanQuerySchema, searchQuerySchema} from './queryFields';
 import {attrsField, costField, decimalField, nullableCostField, uuidField} from './responseFields';
 
 export const variantSchema = z.object({
@@ -122,6 +122,8 @@ export type UpdateProductInput = z.input<typeof updateProductSchema>;
 
 export const productQuerySchema = archivableQuerySchema.extend({
   search: searchQuerySchema,
+  /** True lists only archived products. */
+  archived: booleanQuerySchema,
   /** Includes subcategories. */
   categoryId: idSchema.optional(),
 });

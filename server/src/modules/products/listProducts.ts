@@ -1,8 +1,9 @@
 import type {Page, productQuerySchema, ProductSummary} from '@plumtill/domain';
-import {and, eq, exists, getTableColumns, not, type SQL, sql} from 'drizzle-orm';
+import {and, eq, exists, getTableColumns, type SQL, sql} from 'drizzle-orm';
 import type {z} from 'zod';
 
 import type {MemberContext} from '../../context';
+import {matchOptional} from '../../db/conditions';
 import {defineKeyset} from '../../db/pagination';
 import {matchSearch} from '../../db/search';
 import {getCategory, matchCategorySubtree} from '../categories/categoryTree';
@@ -37,7 +38,7 @@ export async function listProducts(
     .where(and(eq(variants.productId, products.id), searchCondition));
   const condition = and(
     eq(products.businessId, member.businessId),
-    query.includeArchived ? undefined : not(products.archived),
+    matchOptional(products.archived, query.archived ?? (query.includeArchived ? undefined : false)),
     category && matchCategorySubtree(products.categoryId, category.id),
     searchCondition && exists(matchingVariants),
   );

@@ -1,0 +1,37 @@
+import type {ProductSummary} from '@plumtill/domain';
+import {useNavigation} from '@react-navigation/native';
+
+import {ARCHIVED_STATUS} from '../../../components/common/RemovalActions';
+import {ListCard, ListRow} from '../../../components/ui';
+import {formatAmount, formatCount} from '../../../utils/formatNumber';
+import {useHomeCurrency} from '../useHomeCurrency';
+
+interface ProductSummaryRowProps {
+  product: ProductSummary;
+  categoryName: string | undefined;
+}
+
+export function ProductSummaryRow({product, categoryName}: ProductSummaryRowProps) {
+  const navigation = useNavigation();
+  const homeCurrency = useHomeCurrency();
+  const {minPrice, maxPrice, variantCount, archived} = product;
+  const currency = product.currency ?? homeCurrency;
+  const details = [
+    categoryName,
+    product.attributes.length > 0 && formatCount(variantCount, 'variant'),
+  ];
+  return (
+    <ListCard>
+      <ListRow
+        icon="sell"
+        tone={archived ? 'neutral' : 'brand'}
+        title={product.name}
+        subtitle={details.filter(Boolean).join(' · ')}
+        status={archived ? ARCHIVED_STATUS : undefined}
+        value={formatAmount(minPrice, currency)}
+        valueCaption={minPrice === maxPrice ? undefined : `to ${formatAmount(maxPrice, currency)}`}
+        onPress={() => navigation.navigate('ProductForm', {productId: product.id})}
+      />
+    </ListCard>
+  );
+}
