@@ -1,5 +1,6 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import {notifyManager} from '@tanstack/react-query';
-import {act, render, screen, waitFor} from '@testing-library/react-native';
+import {act, cleanup, fireEvent, render, screen, waitFor} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 
 import {App} from '../../App';
@@ -10,12 +11,27 @@ import {useSessionStore} from '../../src/store/sessionStore';
 
 notifyManager.setNotifyFunction(notify => act(notify));
 
-afterEach(() => {
+/** Discards the app's memory and keeps its storage, as the end of the process does. */
+export async function stopApp() {
+  cleanup();
+  const storedSession = await AsyncStorage.getItem('session');
   queryClient.clear();
   for (const store of [useSessionStore, useConnectionStore, useOverlayStore]) {
-    store.setState(store.getInitialState());
+    store.setState(store.getInitialState(), true);
   }
-});
+  // Resetting the session store has also overwritten its stored copy.
+  if (storedSession) {
+    await AsyncStorage.setItem('session', storedSession);
+  }
+}
+
+afterEach(stopApp);
+
+/** Waits until the button is present and enabled. */
+export async function pressButton(name) {
+  const button = await screen.findByRole('button', {name, disabled: false});
+  await act(async () => fireEvent.press(button));
+}
 
 export function createMemoryTokenStore(token = null) {
   return {
