@@ -63,6 +63,14 @@ export function canViewAllSales(member: MemberAccess): boolean {
   return canViewAllShifts(member) || hasPermission(member, 'refund');
 }
 
+/** Whether member may move cash in shift and close it. */
+export function canManageShift(
+  member: MemberAccess & {id: string},
+  shift: {memberId: string},
+): boolean {
+  return shift.memberId === member.id || hasPermission(member, 'close_others_shift');
+}
+
 /** Nobody edits the owner or their own access. */
 export function canEditMember(editor: {id: string}, target: {id: string; role: Role}): boolean {
   return target.role !== 'owner' && target.id !== editor.id;

@@ -1,6 +1,6 @@
 import type {Page} from '@plumtill/domain';
 import {useIsFocused} from '@react-navigation/native';
-import {keepPreviousData, useInfiniteQuery, useQuery} from '@tanstack/react-query';
+import {keepPreviousData, useInfiniteQuery, useQuery, useQueryClient} from '@tanstack/react-query';
 
 import type {ApiClient} from '../services/api/apiClient';
 import {useApi} from '../services/appServices';
@@ -59,4 +59,14 @@ export function usePagedQuery<Method extends ListMethod>(
     getNextPageParam: page => (page as Page<unknown>).nextCursor,
     placeholderData: hasSearchText(args) ? keepPreviousData : undefined,
   });
+}
+
+/** Returns a setter of useApiQuery's data, so the next screen shows a write before any refetch. */
+export function useSetQueryData<Method extends ReadMethod>(
+  method: Method,
+  args: Parameters<ApiClient[Method]>,
+) {
+  const queryClient = useQueryClient();
+  const {queryKey} = useRead(method, args);
+  return (data: ReadResult<Method>) => void queryClient.setQueryData(queryKey, data);
 }

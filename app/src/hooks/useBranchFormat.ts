@@ -1,7 +1,7 @@
 import type {DecimalSource} from '@plumtill/domain';
 import {useMemo} from 'react';
 
-import {getServerTime, useActiveBranch, useBranches} from '../store/sessionStore';
+import {getServerTime} from '../store/sessionStore';
 import {
   formatDate,
   formatDateTime,
@@ -11,11 +11,11 @@ import {
   type Instant,
 } from '../utils/formatDate';
 import {formatAmount, formatCost, formatSignedAmount} from '../utils/formatNumber';
+import {useBranch} from './useBranch';
 
 /** The formatters, bound to the currency and time zone of branchId, or of the active branch. */
 export function useBranchFormat(branchId?: string) {
-  const activeBranch = useActiveBranch();
-  const {currency, timeZone} = useBranches().find(({id}) => id === branchId) ?? activeBranch;
+  const {currency, timeZone} = useBranch(branchId);
   return useMemo(
     () => ({
       formatAmount: (value: DecimalSource) => formatAmount(value, currency),

@@ -23,11 +23,13 @@ export type RootStackParamList = {
   SaleSearch: {shiftId?: string; purpose?: 'return'} | undefined;
   SaleDetail: {saleId: string};
   SaleReturn: {saleId: string};
-  ReturnReceipt: {saleId: string; returnId: string};
+  /** purpose adds the instruction to pay the customer, which a reprint must not show. */
+  ReturnReceipt: {saleId: string; returnId: string; purpose?: 'payout'};
   SaleReviews: undefined;
 
   Shifts: undefined;
-  ShiftOpen: undefined;
+  /** Opening leads to the Sell tab, or with purpose back to the screen that needed a shift. */
+  ShiftOpen: {purpose?: 'return'} | undefined;
   ShiftDetail: {shiftId: string};
   ShiftClose: {shiftId: string};
   CashMovement: {shiftId: string; direction: 'in' | 'out'};

@@ -2,8 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import {create} from 'zustand';
 import {createJSONStorage, persist} from 'zustand/middleware';
 
-export const PAPER_WIDTHS_MM = [58, 80] as const;
-export type PaperWidthMm = (typeof PAPER_WIDTHS_MM)[number];
+export type PaperWidthMm = 58 | 80;
 
 interface PrinterState {
   paperWidthMm: PaperWidthMm;

@@ -34,6 +34,11 @@ export function formatSignedAmount(value: DecimalSource, currency?: string): str
   return `${roundAmount(value).gt(0) ? '+' : ''}${formatAmount(value, currency)}`;
 }
 
+/** "5" gives "−5.00", and "0" gives "0.00". */
+export function formatDeduction(amount: DecimalSource, currency: string): string {
+  return formatAmount(toDecimal(amount).neg(), currency);
+}
+
 /** A unit cost with 2 to 4 decimals: "6.00", "0.1033". */
 export function formatCost(value: DecimalSource, currency?: string): string {
   const fixedText = toDecimal(value).round(MAX_COST_DISPLAY_SCALE).toFixed(MAX_COST_DISPLAY_SCALE);

@@ -171,6 +171,7 @@ export const saleQuerySchema = pageQuerySchema
     shiftId: idSchema.optional(),
     /** A number, receipt code, barcode, SKU or words of a product name. */
     search: searchQuerySchema,
+    total: amountInputSchema.optional(),
     needsReview: booleanQuerySchema,
     from: localDateSchema.optional(),
     to: localDateSchema.optional(),

@@ -18,6 +18,10 @@ export const SHIFT_STATUSES = ['open', 'closed'] as const;
 export const CASH_MOVEMENT_KINDS = ['expense', 'income', 'deposit', 'withdrawal'] as const;
 export type CashMovementKind = (typeof CASH_MOVEMENT_KINDS)[number];
 
+export function isCashOutKind(kind: CashMovementKind): boolean {
+  return kind === 'expense' || kind === 'withdrawal';
+}
+
 export const shiftSchema = z.object({
   id: uuidField,
   branchId: uuidField,

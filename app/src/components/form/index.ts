@@ -1,3 +1,5 @@
+export {FormAmountField} from './FormAmountField';
+export {countFieldSchema, FormCountField} from './FormCountField';
 export {FormSelect} from './FormSelect';
 export {FormSheet} from './FormSheet';
 export {FormSwitchRow} from './FormSwitchRow';

@@ -19,6 +19,7 @@ export {ListRow} from './ListRow';
 export {Notice} from './Notice';
 export type {Option} from './options';
 export {OverlayHost} from './OverlayHost';
+export {RadioList} from './RadioList';
 export {SearchField} from './SearchField';
 export {Section} from './Section';
 export {SegmentedTabs} from './SegmentedTabs';

@@ -68,6 +68,7 @@ async function matchFilters(context: MemberContext, query: SaleQuery): Promise<S
     await matchBranchScope(context, sales, query.branchId),
     canViewAllSales(member) ? undefined : eq(sales.memberId, member.id),
     matchOptional(sales.shiftId, query.shiftId),
+    matchOptional(sales.total, query.total),
     matchOptional(sales.needsReview, query.needsReview),
     query.from || query.to ? await matchSaleDates(context, query) : undefined,
   );

@@ -1,13 +1,11 @@
 import {
   calculateCostTotal,
-  calculateNetCash,
+  calculateMaxRefundCard,
   calculateRefund,
   type createSaleReturnSchema,
-  getMinDecimal,
+  isCashRefundOfCardPayment,
   serializeAmount,
-  sumDecimals,
   sumQty,
-  toDecimal,
 } from '@plumtill/domain';
 import type {z} from 'zod';
 
@@ -76,16 +74,13 @@ export function planSaleReturn(sale: ReturnableSale, input: SaleReturnInput) {
   const updatedSaleLines = applyReturnLines(sale, returnLines);
   const {lines, tax, total} = calculateRefund(sale, returnLines);
 
-  const refundedCard = sumDecimals(sale.returns, saleReturn => saleReturn.refundCard);
-  const maxRefundCard = getMinDecimal(total, toDecimal(sale.paidCard).minus(refundedCard));
+  const maxRefundCard = calculateMaxRefundCard(sale, total);
   if (maxRefundCard.lt(input.refundCard)) {
     throw new ValidationError({
       refundCard: `At most ${serializeAmount(maxRefundCard)} can go back to the card`,
     });
   }
   const refundCash = total.minus(input.refundCard);
-  const refundedCash = sumDecimals(sale.returns, saleReturn => saleReturn.refundCash);
-  const unrefundedCash = calculateNetCash(sale.total, sale).minus(refundedCash);
 
   return {
     lines,
@@ -95,7 +90,7 @@ export function planSaleReturn(sale: ReturnableSale, input: SaleReturnInput) {
     total,
     refundCash,
     costTotal: calculateReversedCost(updatedSaleLines).minus(calculateReversedCost(sale.lines)),
-    isCashRefundOfCardPayment: refundCash.gt(0) && refundCash.gt(unrefundedCash),
+    isCashRefundOfCardPayment: isCashRefundOfCardPayment(sale, refundCash),
     isFullyReturned: updatedSaleLines.every(line => line.returnedQty === line.qty),
   };
 }

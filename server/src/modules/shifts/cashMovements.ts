@@ -1,4 +1,4 @@
-import {type CashMovement, type createCashMovementSchema} from '@plumtill/domain';
+import {type CashMovement, type createCashMovementSchema, isCashOutKind} from '@plumtill/domain';
 import {eq, getTableColumns, type SQL} from 'drizzle-orm';
 import type {z} from 'zod';
 
@@ -38,7 +38,7 @@ export function createCashMovement(
 
   async function create(tx: Transaction, id: string): Promise<CashMovement> {
     const shift = await lockOpenShift(tx, member, shiftId);
-    const isCashOut = kind === 'expense' || kind === 'withdrawal';
+    const isCashOut = isCashOutKind(kind);
     if (isCashOut) {
       assertCashAvailable(shift, amount);
     }

@@ -2,9 +2,9 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {type DocumentPrinter, useServices} from '../../../services/appServices';
-import {PAPER_WIDTHS_MM, type PaperWidthMm, usePrinterStore} from '../../../store/printerStore';
+import {type PaperWidthMm, usePrinterStore} from '../../../store/printerStore';
 import {SPACING} from '../../../utils/theme';
-import {Button, Icon, ListCard, ListRow, Sheet, showToast} from '../../ui';
+import {Button, RadioList, Sheet, showToast} from '../../ui';
 import type {ReceiptContent} from './receiptContent';
 import {renderReceiptHtml} from './renderReceiptHtml';
 
@@ -15,10 +15,10 @@ const FAILURE_MESSAGES: Record<PrinterMethod, string> = {
   sharePdf: "Couldn't share the PDF. Please try again.",
 };
 
-const PAPER_DESCRIPTIONS: Record<PaperWidthMm, string> = {
-  58: 'Narrow roll, in most portable printers',
-  80: 'Wide roll, in most counter printers',
-};
+const PAPER_OPTIONS = [
+  {value: 58, label: '58 mm', description: 'Narrow roll, in most portable printers'},
+  {value: 80, label: '80 mm', description: 'Wide roll, in most counter printers'},
+] as const;
 
 export function PrintButtons({content}: {content: ReceiptContent}) {
   const {documentPrinter} = useServices();
@@ -75,17 +75,12 @@ export function PrintButtons({content}: {content: ReceiptContent}) {
         subtitle="Remembered on this device"
         isVisible={isWidthSheetOpen}
         onClose={() => setIsWidthSheetOpen(false)}>
-        <ListCard>
-          {PAPER_WIDTHS_MM.map(widthMm => (
-            <ListRow
-              key={widthMm}
-              title={`${widthMm} mm`}
-              subtitle={PAPER_DESCRIPTIONS[widthMm]}
-              trailing={widthMm === paperWidthMm && <Icon name="check" color="primary" />}
-              onPress={() => selectPaperWidth(widthMm)}
-            />
-          ))}
-        </ListCard>
+        <RadioList
+          label="Paper width"
+          options={PAPER_OPTIONS}
+          value={paperWidthMm}
+          onChange={selectPaperWidth}
+        />
       </Sheet>
     </View>
   );

@@ -7,14 +7,14 @@ import {
 } from '@plumtill/domain';
 
 import {formatDateTime} from '../../../utils/formatDate';
-import {formatAmount, formatPercent, formatQty} from '../../../utils/formatNumber';
+import {formatAmount, formatDeduction, formatPercent, formatQty} from '../../../utils/formatNumber';
 import {omitFalsy} from '../../../utils/omitFalsy';
 import type {ReceiptContent, ReceiptIssuer, ReceiptRow} from './receiptContent';
 
 type ReceiptSaleLine = Pick<
   SaleLine,
   'productName' | 'attrs' | 'qty' | 'unitPrice' | 'lineDiscount' | 'taxable'
->;
+> & {returnedQty?: number};
 
 /** Both a server Sale and the result of toReceiptSale fit. */
 export interface ReceiptSale extends Pick<
@@ -43,15 +43,16 @@ export function buildSaleReceipt(sale: ReceiptSale, issuer: ReceiptIssuer): Rece
     label,
     value: formatAmount(amount, currency),
   });
-  const formatDeduction = (amount: string) => formatAmount(toDecimal(amount).neg(), currency);
 
   const buildLineRow = (line: ReceiptSaleLine): ReceiptRow => ({
     label: formatVariantName(line),
     value: formatAmount(calculateLineSubtotal(line), currency),
     details: omitFalsy([
       `${formatQty(line.qty)} × ${formatAmount(line.unitPrice, currency)}`,
-      toDecimal(line.lineDiscount).gt(0) && `Discount ${formatDeduction(line.lineDiscount)}`,
+      toDecimal(line.lineDiscount).gt(0) &&
+        `Discount ${formatDeduction(line.lineDiscount, currency)}`,
       hasTax && !line.taxable && 'No tax',
+      line.returnedQty ? `${formatQty(line.returnedQty)} returned` : null,
     ]),
   });
 
@@ -65,7 +66,10 @@ export function buildSaleReceipt(sale: ReceiptSale, issuer: ReceiptIssuer): Rece
     sale.lines.map(buildLineRow),
     omitFalsy([
       buildAmountRow('Subtotal', sale.subtotal),
-      toDecimal(sale.discount).gt(0) && {label: 'Discount', value: formatDeduction(sale.discount)},
+      toDecimal(sale.discount).gt(0) && {
+        label: 'Discount',
+        value: formatDeduction(sale.discount, currency),
+      },
       hasTax && buildAmountRow(`Tax ${formatPercent(sale.taxRatePct)}`, sale.tax),
       {...buildAmountRow('Total', sale.total), isTotal: true},
     ]),
