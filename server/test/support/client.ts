@@ -7,7 +7,11 @@ export function createTestClient(server: FastifyInstance, headers = {}) {
   async function send(method: InjectOptions['method'], url: string, input?: object) {
     const inputOption = method === 'GET' ? {query: {...input}} : {payload: input};
     const response = await server.inject({method, url, headers, ...inputOption});
-    return {status: response.statusCode, body: response.body ? response.json() : undefined};
+    const isJson = String(response.headers['content-type']).startsWith('application/json');
+    return {
+      status: response.statusCode,
+      body: isJson ? response.json() : response.body || undefined,
+    };
   }
 
   /** The returned function resolves with the body, and rejects unless the status is 2xx. */

@@ -6,7 +6,10 @@ import {prepareSql} from '../../db/statements';
 import {requireValue} from '../../errors';
 import {getLocalDate} from '../../localDate';
 import {getBranch} from '../branches/getBranch';
+import {isPendingOrder} from '../onlineOrders/listOrders';
 import {findOpenShift} from '../shifts/getShift';
+import {isLowStock} from '../stock/listStock';
+import {isPendingTransfer} from '../transfers/listTransfers';
 
 type Counts = Record<Extract<keyof Home, `${string}Count`>, number>;
 
@@ -23,14 +26,14 @@ const selectFigures = prepareSql<
       (select count(*)::integer from stock_levels
         join variants on variants.id = stock_levels.variant_id
         join products on products.id = variants.product_id
-        where warehouse_id in (table branch_warehouses) and qty - reserved_qty <= low_stock_level
-          and track_stock and not variants.archived and not products.archived
+        join warehouses on warehouses.id = stock_levels.warehouse_id
+        where branch_id = ${branchId} and ${isLowStock}
       ) as "lowStockCount",
       (select count(*)::integer from online_orders
-        where branch_id = ${branchId} and status in ('new', 'accepted')
+        where branch_id = ${branchId} and ${isPendingOrder}
       ) as "pendingOrderCount",
       (select count(*)::integer from transfers
-        where business_id = ${businessId} and status in ('draft', 'sent')
+        where business_id = ${businessId} and ${isPendingTransfer}
           and (from_warehouse_id in (table branch_warehouses)
             or to_warehouse_id in (table branch_warehouses))
       ) as "pendingTransferCount",

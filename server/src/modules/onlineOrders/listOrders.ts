@@ -4,7 +4,7 @@ import {
   type Page,
   PENDING_ORDER_STATUSES,
 } from '@plumtill/domain';
-import {and, inArray} from 'drizzle-orm';
+import {and, inArray, not} from 'drizzle-orm';
 import type {z} from 'zod';
 
 import {groupBy} from '../../collections';
@@ -15,6 +15,8 @@ import {matchBranchScope} from '../branches/getBranch';
 import {selectOrderLines, selectOrders, serializeOrder} from './getOrder';
 import {onlineOrders} from './tables';
 
+export const isPendingOrder = inArray(onlineOrders.status, PENDING_ORDER_STATUSES);
+
 const keyset = defineKeyset('desc', {sequence: onlineOrders.sequence});
 
 export async function listOrders(
@@ -22,10 +24,11 @@ export async function listOrders(
   query: z.output<typeof onlineOrderQuerySchema>,
 ): Promise<Page<OnlineOrder>> {
   const {db} = context;
+  const pendingCondition = query.pending ? isPendingOrder : not(isPendingOrder);
   const condition = and(
     await matchBranchScope(context, onlineOrders, query.branchId),
     matchOptional(onlineOrders.status, query.status),
-    query.pending ? inArray(onlineOrders.status, PENDING_ORDER_STATUSES) : undefined,
+    query.pending === undefined ? undefined : pendingCondition,
   );
   const {items, nextCursor} = await keyset.fetchPage(selectOrders(db), condition, query);
   const orderIds = items.map(order => order.id);

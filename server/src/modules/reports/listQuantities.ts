@@ -6,6 +6,7 @@ import type {z} from 'zod';
 import type {MemberContext} from '../../context';
 import {defineKeyset} from '../../db/pagination';
 import {products, variants} from '../products/tables';
+import {VARIANT_REFERENCE_COLUMNS} from '../stock/documentLines';
 import {resolveReportScope} from './resolveReportScope';
 import {sumIntegers} from './sums';
 import {dailyVariantTotals} from './tables';
@@ -34,9 +35,7 @@ export async function listQuantities(
   const select = db
     .select({
       variantId: variants.id,
-      productName: products.name,
-      attrs: variants.attrs,
-      sku: variants.sku,
+      ...VARIANT_REFERENCE_COLUMNS,
       qtySold: quantities.qtySold,
       qtyReceived: quantities.qtyReceived,
     })

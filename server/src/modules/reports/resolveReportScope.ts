@@ -4,7 +4,8 @@ import type {z} from 'zod';
 
 import type {MemberContext} from '../../context';
 import {matchAny, matchOptional} from '../../db/conditions';
-import {createUnknownIdError, ValidationError} from '../../errors';
+import {assertBusinessRow} from '../../db/tenancy';
+import {ValidationError} from '../../errors';
 import {matchBranchScope} from '../branches/getBranch';
 import {branches} from '../branches/tables';
 import {members} from '../members/tables';
@@ -22,12 +23,7 @@ export async function resolveReportScope(
 ): Promise<ReportScope> {
   const {db, member} = context;
   const {from, to, branchId, memberId} = query;
-  if (memberId) {
-    const isMember = and(eq(members.id, memberId), eq(members.businessId, member.businessId));
-    if ((await db.$count(members, isMember)) === 0) {
-      throw createUnknownIdError('member', memberId);
-    }
-  }
+  await assertBusinessRow(db, member, members, 'member', memberId);
 
   const branchColumns = {businessId: branches.businessId, branchId: branches.id};
   const accessibleBranches = await db
