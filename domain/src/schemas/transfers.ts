@@ -44,16 +44,19 @@ export const transferSchema = transferBaseSchema.extend({
 });
 export type Transfer = z.infer<typeof transferSchema>;
 
-export const updateTransferSchema = z
+export const transferRouteSchema = z
   .object({
     fromWarehouseId: idSchema,
     toWarehouseId: idSchema,
-    lines: createLinesSchema(z.object({variantId: idSchema, qty: qtyInputSchema})),
   })
   .refine(transfer => transfer.fromWarehouseId !== transfer.toWarehouseId, {
     path: ['toWarehouseId'],
     error: 'Choose a different warehouse',
   });
+
+export const updateTransferSchema = transferRouteSchema.safeExtend({
+  lines: createLinesSchema(z.object({variantId: idSchema, qty: qtyInputSchema})),
+});
 export type UpdateTransferInput = z.input<typeof updateTransferSchema>;
 
 export const createTransferSchema = updateTransferSchema.safeExtend({id: clientIdSchema});

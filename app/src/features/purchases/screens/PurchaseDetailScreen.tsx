@@ -16,9 +16,9 @@ import type {ScreenProps} from '../../../navigation/screenDefinition';
 import {useApi} from '../../../services/appServices';
 import {refreshQueries} from '../../../services/queryClient';
 import {formatLineCount, formatQty} from '../../../utils/formatNumber';
+import {getDifferenceStatus} from '../../../utils/getDifferenceStatus';
 import {PurchaseAmendments} from '../components/PurchaseAmendments';
 import {PurchaseSummaryCard} from '../components/PurchaseSummaryCard';
-import {getDeliveryStatus} from '../purchaseLabels';
 
 type Props = ScreenProps<'PurchaseDetail'>;
 
@@ -77,7 +77,7 @@ function PurchaseDetail({purchase, navigation}: {purchase: Purchase} & Pick<Prop
         <ListRow
           title={formatVariantName(line)}
           subtitle={`${formatQty(line.qty)} × ${format.formatCost(line.unitCost)}${returnedText}`}
-          status={getDeliveryStatus(line)}
+          status={getDifferenceStatus(line.qty - line.orderedQty)}
           value={format.formatAmount(calculateCostTotal([line]))}
           onPress={() => navigation.navigate('CostHistory', {variantId: line.variantId})}
         />

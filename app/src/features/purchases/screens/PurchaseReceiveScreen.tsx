@@ -18,11 +18,11 @@ import {Button, Chip, ChipRow} from '../../../components/ui';
 import type {ScreenProps} from '../../../navigation/screenDefinition';
 import {useApi} from '../../../services/appServices';
 import {formatCount, formatQty} from '../../../utils/formatNumber';
+import {getDifferenceStatus} from '../../../utils/getDifferenceStatus';
 import {CostWarnings} from '../components/CostWarnings';
 import {LoadedPurchase, type PurchaseWithStock} from '../components/LoadedPurchase';
 import {PurchaseTotal} from '../components/PurchaseTotal';
 import {ReceiptPreview} from '../components/ReceiptPreview';
-import {getDeliveryStatus} from '../purchaseLabels';
 import {useDeliveryCheck} from '../useDeliveryCheck';
 
 const TITLE = 'Receive delivery';
@@ -88,7 +88,7 @@ function ReceiveForm({
         store={store}
         line={line}
         caption={`Ordered ${formatQty(orderedQty)} · ${line.variant.sku}`}
-        status={getDeliveryStatus({qty: toCostedQty(line).qty, orderedQty})}
+        status={getDifferenceStatus(toCostedQty(line).qty - orderedQty)}
         fields={
           <>
             <LineQtyField store={store} line={line} minQty={0} />
