@@ -2,11 +2,12 @@ import {randomBytes} from 'node:crypto';
 
 import {Client} from 'pg';
 
-const ADMIN_DATABASE_URL =
-  process.env.ADMIN_DATABASE_URL ?? 'postgres://postgres@127.0.0.1:5432/postgres';
+function getAdminUrl() {
+  return process.env.ADMIN_DATABASE_URL ?? 'postgres://postgres@127.0.0.1:5432/postgres';
+}
 
 export async function executeAdminStatement(statement: string) {
-  const client = new Client(ADMIN_DATABASE_URL);
+  const client = new Client(getAdminUrl());
   await client.connect();
   try {
     await client.query(statement);
@@ -22,7 +23,7 @@ export async function createTemporaryDatabase({isDurable = false} = {}) {
   if (!isDurable) {
     await executeAdminStatement(`alter database ${name} set synchronous_commit = off`);
   }
-  const url = new URL(ADMIN_DATABASE_URL);
+  const url = new URL(getAdminUrl());
   url.pathname = name;
   return {
     name,
