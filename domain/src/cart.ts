@@ -34,6 +34,8 @@ export type ExchangeCredit = z.infer<typeof exchangeCreditSchema>;
 export const cartSchema = z.object({
   /** Fixed before payment, so that a repeated confirmation makes one sale. */
   saleId: z.string(),
+  /** Names the cart while it is held. */
+  label: z.string(),
   taxRatePct: decimalSchema,
   /** One line per variant; the most recently added is last. */
   lines: z.array(cartLineSchema),
@@ -57,7 +59,7 @@ export interface SellingTerms {
 }
 
 export function createCart(saleId: string, taxRatePct: string): Cart {
-  return {saleId, taxRatePct, lines: [], discount: null, credits: []};
+  return {saleId, label: '', taxRatePct, lines: [], discount: null, credits: []};
 }
 
 export function isCartEmpty(cart: Cart): boolean {

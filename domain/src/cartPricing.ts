@@ -25,6 +25,17 @@ export function calculateDiscount(amount: Decimal, discount: Discount): Decimal 
     : getMinDecimal(amount, discount.value);
 }
 
+/** Returns an error in the user's words, or null when discount can be taken off amount. */
+export function validateDiscount(amount: Decimal, {kind, value}: Discount): string | null {
+  if (toDecimal(value).eq(0)) {
+    return 'Enter a discount';
+  }
+  if (kind === 'percent') {
+    return toDecimal(value).gt(100) ? "A discount can't be more than 100%" : null;
+  }
+  return amount.lt(value) ? `The discount can't be more than ${serializeAmount(amount)}` : null;
+}
+
 /** Applies the line's own discount, without its share of the cart's. */
 export function priceCartLine(line: CartLine): PricedCartLine {
   const lineDiscount = line.discount

@@ -21,7 +21,7 @@ import {useSaleQueue} from '../services/saleQueue/hooks';
 import type {SaleQueue} from '../services/saleQueue/saleQueue';
 import {getServerTime, useActiveBranch, useMember} from './sessionStore';
 
-const heldCartSchema = z.object({label: z.string(), heldAt: z.iso.datetime(), cart: cartSchema});
+const heldCartSchema = z.object({heldAt: z.iso.datetime(), cart: cartSchema});
 export type HeldCart = z.infer<typeof heldCartSchema>;
 
 /** One record, so that holding or resuming a cart is a single write. */
@@ -68,13 +68,14 @@ function createCartStore(storageKey: string, branch: Branch, saleQueue: SaleQueu
   });
 
   function setCart(cart: Cart, otherState?: Partial<CartState>): void {
-    store.setState({...otherState, cart, pricedCart: priceCart(cart)});
+    const emptyCartState = cart.lines.length === 0 && {step: 'products' as const};
+    store.setState({...otherState, ...emptyCartState, cart, pricedCart: priceCart(cart)});
     void save();
   }
 
   function resetCart(otherState?: Partial<CartState>): void {
     const cart = createCart(randomUUID(), store.getState().cart.taxRatePct);
-    setCart(cart, {...otherState, changes: [], step: 'products'});
+    setCart(cart, {...otherState, changes: []});
   }
 
   const load = memoizeTask(async () => {
@@ -90,22 +91,23 @@ function createCartStore(storageKey: string, branch: Branch, saleQueue: SaleQueu
     }
   });
 
-  /** Every change waits its turn, so scans keep their order and none alters a sale in flight. */
+  /** Changes run one at a time, so scans keep their order and none alters a sale in flight. */
   function enqueueChange<Result>(change: (state: CartState) => Result | Promise<Result>) {
     return enqueueTask(() => load().then(() => change(store.getState())));
   }
 
-  function listCartsToHold(label: string): HeldCart[] {
+  function listCartsToHold(label?: string): HeldCart[] {
     const {cart, heldCarts} = store.getState();
     const heldAt = getServerTime().toISOString();
-    return isCartEmpty(cart) ? heldCarts : [...heldCarts, {label, heldAt, cart}];
+    const heldCart = {heldAt, cart: {...cart, label: label ?? cart.label}};
+    return isCartEmpty(cart) ? heldCarts : [...heldCarts, heldCart];
   }
 
-  /** A cart in progress is held in its turn. */
+  /** A cart in progress is held in exchange. */
   function resumeCart({cart}: HeldCart): Promise<void> {
     return enqueueChange(state => {
       if (state.heldCarts.some(heldCart => heldCart.cart === cart)) {
-        const heldCarts = listCartsToHold('').filter(heldCart => heldCart.cart !== cart);
+        const heldCarts = listCartsToHold().filter(heldCart => heldCart.cart !== cart);
         setCart(cart, {heldCarts, changes: [], step: 'cart', completedSale: null});
       }
     });
@@ -113,11 +115,13 @@ function createCartStore(storageKey: string, branch: Branch, saleQueue: SaleQueu
 
   return {
     store,
+    load,
     save,
     setCart,
     resetCart,
     enqueueChange,
     resumeCart,
+    dismissReceipt: () => store.setState({completedSale: null}),
     holdCart: (label: string) =>
       enqueueChange(() => resetCart({heldCarts: listCartsToHold(label)})),
     deleteHeldCart: (heldCart: HeldCart) =>

@@ -6,7 +6,7 @@ import {usePullToRefresh} from '../../hooks/usePullToRefresh';
 import {SPACING} from '../../utils/theme';
 
 /** FlashList otherwise keeps its offset when a new first item arrives, which hides that item. */
-const SCROLL_ANCHORING = {disabled: true};
+export const SCROLL_ANCHORING = {disabled: true};
 
 export interface ItemListProps<Item> {
   items: readonly Item[];

@@ -14,6 +14,7 @@ export {type HeaderAction, HeaderBar} from './HeaderBar';
 export {Icon, type IconName} from './Icon';
 export {IconBadge} from './IconBadge';
 export {IconButton} from './IconButton';
+export {Initials} from './Initials';
 export {ListCard} from './ListCard';
 export {ListRow} from './ListRow';
 export {Notice} from './Notice';

@@ -1,3 +1,6 @@
-import type {ScreenRegistry} from '../../navigation/screenDefinition';
+import {requirePermission, type ScreenRegistry} from '../../navigation/screenDefinition';
+import {PosScreen} from './screens/PosScreen';
 
-export const posScreens: ScreenRegistry = {};
+export const posScreens: ScreenRegistry = {
+  Sell: {component: PosScreen, path: 'sell', isPermitted: requirePermission('sell')},
+};

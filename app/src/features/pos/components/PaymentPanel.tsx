@@ -1,0 +1,140 @@
+import {countCartItems, type Payment, suggestCashAmounts} from '@plumtill/domain';
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {Button, Columns} from '../../../components/ui';
+import {useBranchFormat} from '../../../hooks/useBranchFormat';
+import {formatCount} from '../../../utils/formatNumber';
+import {omitFalsy} from '../../../utils/omitFalsy';
+import {SPACING} from '../../../utils/theme';
+import {useCartState, usePos} from '../posContext';
+import {describeCashAndCard} from '../wording';
+import {ChangeNotice} from './ChangeNotice';
+import {HeadlineAmount} from './HeadlineAmount';
+import {StepPanel} from './StepPanel';
+import {type TenderMode, TenderSheet} from './TenderSheet';
+
+/**
+ * The footer takes the position of the Charge button, so it holds no button that completes the
+ * sale: a double tap on Charge must not take a payment.
+ */
+export function PaymentPanel() {
+  const isAmountDue = useCartState(state => state.pricedCart.amountDue.gt(0));
+  const hasChanges = useCartState(state => state.changes.length > 0);
+  const [tenderMode, setTenderMode] = useState<TenderMode | null>(null);
+  return (
+    <StepPanel
+      footer={
+        isAmountDue &&
+        !hasChanges && (
+          <Columns>
+            <Button label="Other amount" variant="outlined" onPress={() => setTenderMode('cash')} />
+            <Button
+              label="Split payment"
+              variant="outlined"
+              onPress={() => setTenderMode('split')}
+            />
+          </Columns>
+        )
+      }>
+      <AmountDue />
+      {hasChanges ? <ChangeNotice /> : <TenderButtons />}
+      {tenderMode && !hasChanges && (
+        <TenderSheet mode={tenderMode} onClose={() => setTenderMode(null)} />
+      )}
+    </StepPanel>
+  );
+}
+
+function AmountDue() {
+  const {formatAmount} = useBranchFormat();
+  const {lines, discount, tax, credit, amountDue, payback, paybackCash, paybackCard} = useCartState(
+    state => state.pricedCart,
+  );
+  const summary = omitFalsy([
+    formatCount(countCartItems(lines), 'item'),
+    discount.gt(0) && `${formatAmount(discount)} off`,
+    tax.gt(0) && `${formatAmount(tax)} tax`,
+    credit.gt(0) && `${formatAmount(credit)} credit`,
+  ]);
+  return (
+    <View style={styles.amountDue}>
+      {payback.gt(0) ? (
+        <HeadlineAmount
+          label="To pay back"
+          amount={formatAmount(payback)}
+          caption={describeCashAndCard(paybackCash, paybackCard, formatAmount)}
+          color="danger"
+        />
+      ) : (
+        <HeadlineAmount
+          label="To pay"
+          amount={formatAmount(amountDue)}
+          caption={summary.join(' · ')}
+          color="primary"
+        />
+      )}
+    </View>
+  );
+}
+
+/** Each button completes the sale. */
+function TenderButtons() {
+  const {payCart} = usePos();
+  const {formatAmount} = useBranchFormat();
+  const cart = useCartState(state => state.cart);
+  const amountDue = useCartState(state => state.pricedCart.amountDue);
+  const isSubmitting = useCartState(state => state.isSubmitting);
+  const [pressedLabel, setPressedLabel] = useState('');
+
+  function getButtonProps(label: string, tender: Partial<Payment>) {
+    return {
+      label,
+      isLoading: isSubmitting && label === pressedLabel,
+      disabled: isSubmitting && label !== pressedLabel,
+      onPress: () => {
+        setPressedLabel(label);
+        void payCart(cart, {paidCash: 0, paidCard: 0, ...tender});
+      },
+    };
+  }
+
+  if (amountDue.eq(0)) {
+    const label = cart.credits.length > 0 ? 'Complete exchange' : 'Complete sale';
+    return <Button {...getButtonProps(label, {})} icon="check" style={styles.mainButton} />;
+  }
+  return (
+    <>
+      <View role="group" aria-label="Cash given" style={styles.suggestions}>
+        {suggestCashAmounts(amountDue).map(paidCash => (
+          <Button
+            key={paidCash}
+            {...getButtonProps(formatAmount(paidCash), {paidCash})}
+            variant="tonal"
+            icon="payments"
+            style={styles.suggestion}
+          />
+        ))}
+      </View>
+      <Columns>
+        <Button
+          {...getButtonProps('Exact cash', {paidCash: amountDue})}
+          icon="payments"
+          style={styles.mainButton}
+        />
+        <Button
+          {...getButtonProps('Card', {paidCard: amountDue})}
+          icon="credit-card"
+          style={styles.mainButton}
+        />
+      </Columns>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  amountDue: {flexGrow: 1, justifyContent: 'center'},
+  suggestions: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md},
+  suggestion: {flexGrow: 1, flexBasis: '40%'},
+  mainButton: {minHeight: 68},
+});

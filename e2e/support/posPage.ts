@@ -1,0 +1,54 @@
+import {expect, type Locator, type Page} from '@playwright/test';
+
+import {openApp} from './fixtures';
+import type {User} from './shop';
+
+export function getButton(scope: Page | Locator, name: string | RegExp) {
+  return scope.getByRole('button', {name, exact: true});
+}
+
+export function getChargeButton(page: Page) {
+  return getButton(page, /^(Charge|Pay back) /);
+}
+
+/** Its accessible name is, for example, "To pay: £110.00" or "Change due: £10.00". */
+export function getHeadlineAmount(page: Page) {
+  return page.getByTestId('headline-amount');
+}
+
+/** user must have an open shift. */
+export async function openPos(page: Page, user: User) {
+  await openApp(page, user, '/sell');
+  await expect(getButton(page, /^Add .+, /).first()).toBeVisible();
+}
+
+/** Types codes as a keyboard scanner does, with no pause between them. */
+export async function scanCodes(page: Page, ...codes: string[]) {
+  await expect(page.locator('input:focus')).toHaveAccessibleName('Barcode');
+  await page.keyboard.type(codes.map(code => `${code}\n`).join(''));
+}
+
+/** variantLabel, such as "M, Blue", selects a cell of the product's grid. */
+export async function addProduct(page: Page, productName: string, variantLabel?: string) {
+  await page.getByRole('button', {name: `Add ${productName},`}).click();
+  if (variantLabel) {
+    await getButton(page.getByRole('dialog'), new RegExp(`^${variantLabel},`)).click();
+  }
+}
+
+export async function pressKeypad(page: Page, text: string) {
+  for (const key of text) {
+    await getButton(page.getByLabel('Keypad'), key === '.' ? 'Decimal point' : key).click();
+  }
+}
+
+export async function openCart(page: Page) {
+  await getButton(page, /^Cart, /).click();
+}
+
+/** method is "Exact cash", "Card" or a suggested amount, such as "£120.00". */
+export async function payCart(page: Page, method = 'Exact cash') {
+  await getChargeButton(page).click();
+  await getButton(page, method).click();
+  await expect(page.getByTestId('receipt')).toBeVisible();
+}
