@@ -1,12 +1,6 @@
-import {
-  clickDialogButton,
-  fillFields,
-  getAlert,
-  getButton,
-  signIn,
-  signUp,
-} from './support/accountPage';
+import {signIn, signUp} from './support/accountPage';
 import {expect, openApp, test} from './support/fixtures';
+import {clickDialogButton, fillFields, getAlert, getButton} from './support/locators';
 import {generateEmail, PASSWORD} from './support/shop';
 
 test('an owner signs in, picks a branch, switches it and signs out', async ({page, shop}) => {

@@ -1,5 +1,5 @@
-import {clickDialogButton, fillFields, getAlert, getButton} from './support/accountPage';
 import {expect, openApp, test} from './support/fixtures';
+import {clickDialogButton, fillFields, getAlert, getButton} from './support/locators';
 
 async function confirmAction(page, name) {
   await getButton(page, name).click();

@@ -1,6 +1,7 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {ApiError, NetworkError} from '../src/services/api/ApiError';
+import {refreshQueries} from '../src/services/queryClient';
 import {createFakeApi} from './fakeApi';
 import {pressButton, renderApp} from './support/renderApp';
 
@@ -109,4 +110,25 @@ it('offers a retry when a record has no cached copy and the request times out', 
   await pressButton('Try again');
 
   expect(await screen.findByLabelText('Tax rate')).toHaveDisplayValue('10');
+});
+
+it('keeps edits through a change of the record and the loss of the permission', async () => {
+  const fake = createFakeApi();
+  const getBranch = jest.fn().mockResolvedValue(fake.branch);
+  await renderApp({
+    api: {...fake.api, getBranch},
+    path: `branches/form?branchId=${fake.branch.id}`,
+  });
+  fireEvent.changeText(await screen.findByLabelText('Name'), 'Harbour');
+
+  getBranch.mockResolvedValue({...fake.branch, name: 'Market', taxRatePct: '20.0000'});
+  await act(refreshQueries);
+  await screen.findByDisplayValue('20');
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Harbour');
+
+  Object.assign(fake.profile.member, {role: 'cashier', permissions: ['sell']});
+  getBranch.mockRejectedValue(new ApiError(403, {code: 'permission_denied', message: 'not owner'}));
+  await act(refreshQueries);
+  await waitFor(() => expect(getBranch).toHaveBeenCalledTimes(4));
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Harbour');
 });

@@ -147,3 +147,8 @@ it("remembers the server's time across a restart without a connection", async ()
 
   expect(getServerTime().toISOString()).toMatch(/^2035-06-01T12/);
 });
+
+it('asks a signed-in member to sign out before opening an invite link', async () => {
+  await renderApp({api: createFakeApi().api, path: 'invite?token=abc'});
+  expect(await screen.findByText('Sign out first, then open the link again.')).toBeOnTheScreen();
+});

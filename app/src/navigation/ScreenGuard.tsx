@@ -3,6 +3,7 @@ import {Fragment, type ReactNode} from 'react';
 import {AccessDenied} from '../components/common/AccessDenied';
 import {NoBranchState} from '../components/common/NoBranchState';
 import {Screen} from '../components/common/Screen';
+import {useHasUnsavedChanges} from '../hooks/useHasUnsavedChanges';
 import {useMember, useOptionalBranch} from '../store/sessionStore';
 import type {ScreenAccess} from './screenDefinition';
 
@@ -13,8 +14,10 @@ export function ScreenGuard({
 }: ScreenAccess & {children: ReactNode}) {
   const member = useMember();
   const branch = useOptionalBranch();
+  const hasUnsavedChanges = useHasUnsavedChanges();
 
-  if (isPermitted && !isPermitted(member)) {
+  // A form that is being edited outlasts a revoked permission; the server refuses its save.
+  if (isPermitted && !isPermitted(member) && !hasUnsavedChanges) {
     return (
       <Screen title="Plumtill">
         <AccessDenied />

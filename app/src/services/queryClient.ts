@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {experimental_createQueryPersister} from '@tanstack/query-persist-client-core';
 import {QueryClient} from '@tanstack/react-query';
+import Constants from 'expo-constants';
 
 export const QUERY_STORAGE_PREFIX = 'query-cache';
 const MAX_STORED_QUERY_AGE_MS = 7 * 24 * 60 * 60 * 1000;
@@ -14,7 +15,8 @@ async function getStoredQueryKeys(): Promise<string[]> {
 
 export const queryPersister = experimental_createQueryPersister({
   prefix: QUERY_STORAGE_PREFIX,
-  buster: '1',
+  // Another version of the app may expect responses of another shape.
+  buster: Constants.expoConfig?.version,
   maxAge: MAX_STORED_QUERY_AGE_MS,
   refetchOnRestore: 'always',
   filters: {predicate: query => query.meta?.isPersisted === true},

@@ -1,3 +1,6 @@
+import {useState} from 'react';
+
+import {useHasUnsavedChanges} from '../../hooks/useHasUnsavedChanges';
 import {getDisplayableData, QueryState, type QueryStateProps} from './QueryState';
 import {Screen} from './Screen';
 
@@ -7,7 +10,13 @@ export function QueryScreen<Data>({
   query,
   children,
 }: QueryStateProps<Data> & {title: string}) {
-  const data = getDisplayableData(query);
+  const hasUnsavedChanges = useHasUnsavedChanges();
+  const currentData = getDisplayableData(query);
+  const [data, setData] = useState(currentData);
+  // An edited form stays mounted when its record is evicted from the cache, forbidden or deleted.
+  if (currentData !== data && (currentData !== undefined || !hasUnsavedChanges)) {
+    setData(currentData);
+  }
   return data === undefined ? (
     <Screen title={title}>
       <QueryState query={query}>{() => null}</QueryState>

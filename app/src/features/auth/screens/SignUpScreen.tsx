@@ -16,9 +16,7 @@ export function SignUpScreen() {
   });
 
   return (
-    <AuthLayout
-      title="Create your business"
-      message="You'll be its owner, and can invite your team later.">
+    <AuthLayout title="Create your business" message="You can invite your team afterwards.">
       <FormTextField
         control={control}
         name="businessName"

@@ -30,7 +30,7 @@ export function StoreKeySheet({storeKey, onClose}: StoreKeySheetProps) {
         message="This key is shown only once. Give it to whoever runs your online store, and to nobody else."
       />
       <Card>
-        <Text testID="store-key" variant="strong" selectable>
+        <Text testID="store-key" variant="label" selectable>
           {storeKey}
         </Text>
       </Card>
