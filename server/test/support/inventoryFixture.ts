@@ -6,11 +6,11 @@ import {START_TIME, type TestServer} from './testServer';
 export type InventoryFixture = Awaited<ReturnType<typeof createInventoryFixture>>;
 
 /** A business with a second warehouse and one variant, which the returned functions act on. */
-export async function createInventoryFixture(testServer: TestServer, variantFields = {}) {
+export async function createInventoryFixture(testServer: TestServer) {
   const fixture = await createBusinessFixture(testServer);
   const {owner, branch, warehouse} = fixture;
   const stockroom = await owner.post('/warehouses', {branchId: branch.id, name: 'Stockroom'});
-  const variant = await fixture.createVariant({cost: '0', ...variantFields});
+  const variant = await fixture.createVariant({cost: '0'});
   const variantId = variant.id;
   const date = START_TIME.slice(0, 10);
   let shiftOpening: Promise<unknown> | undefined;
@@ -20,6 +20,18 @@ export async function createInventoryFixture(testServer: TestServer, variantFiel
     stockroom,
     variant,
     variantId,
+    createProduct: (fields = {}) =>
+      owner.post('/products', {
+        name: 'Wool jumper',
+        basePrice: '50',
+        baseCost: '20',
+        taxable: true,
+        attributes: [],
+        ...fields,
+      }),
+    listProductNames: async (query = {}) =>
+      (await owner.listAll('/products', {limit: 1, ...query})).map(product => product.name),
+    listCatalog: (query = {}) => owner.listAll('/catalog', {branchId: branch.id, ...query}),
     buildPurchase: (fields = {}) => ({
       warehouseId: warehouse.id,
       supplierName: 'Mill Supplies',
@@ -44,11 +56,11 @@ export async function createInventoryFixture(testServer: TestServer, variantFiel
         lines: [{purchaseLineId: purchase.lines[0].id, unitCost}],
         reason: 'Mistyped',
       }),
-    count: (line: object) =>
+    count: (...lines: object[]) =>
       owner.post('/stock/count', {
         warehouseId: warehouse.id,
         reason: 'Stock count',
-        lines: [{variantId, ...line}],
+        lines: lines.map(line => ({variantId, ...line})),
       }),
     async sell(qty: number) {
       await (shiftOpening ??= fixture.openShift());
