@@ -61,12 +61,13 @@ export function usePagedQuery<Method extends ListMethod>(
   });
 }
 
-/** Returns a setter of useApiQuery's data, so the next screen shows a write before any refetch. */
-export function useSetQueryData<Method extends ReadMethod>(
+/** Updates useApiQuery's cached data, so the next screen shows a write before any refetch. */
+export function useUpdateQueryData<Method extends ReadMethod>(
   method: Method,
   args: Parameters<ApiClient[Method]>,
 ) {
   const queryClient = useQueryClient();
   const {queryKey} = useRead(method, args);
-  return (data: ReadResult<Method>) => void queryClient.setQueryData(queryKey, data);
+  return (update: (data: ReadResult<Method>) => ReadResult<Method>) =>
+    void queryClient.setQueryData<ReadResult<Method>>(queryKey, data => data && update(data));
 }

@@ -1,6 +1,7 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import {create} from 'zustand';
-import {createJSONStorage, persist} from 'zustand/middleware';
+import {persist} from 'zustand/middleware';
+
+import {createPersistStorage} from './persistStorage';
 
 export type PaperWidthMm = 58 | 80;
 
@@ -13,6 +14,6 @@ export const usePrinterStore = create<PrinterState>()(
   persist((): PrinterState => ({paperWidthMm: 80}), {
     name: 'printer',
     version: 1,
-    storage: createJSONStorage(() => AsyncStorage),
+    storage: createPersistStorage(),
   }),
 );

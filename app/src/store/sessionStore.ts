@@ -6,9 +6,10 @@ import {
   type Permission,
   type Profile,
 } from '@plumtill/domain';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import {create} from 'zustand';
-import {createJSONStorage, persist} from 'zustand/middleware';
+import {persist} from 'zustand/middleware';
+
+import {createPersistStorage} from './persistStorage';
 
 export interface SessionState {
   /** Persisted by the TokenStore only. */
@@ -30,11 +31,7 @@ export const useSessionStore = create<SessionState>()(
   persist((): SessionState => ({...SIGNED_OUT_STATE, serverTimeOffsetMs: 0}), {
     name: 'session',
     version: 1,
-    storage: createJSONStorage(() => ({
-      ...AsyncStorage,
-      // With full storage the session still works from memory.
-      setItem: (key, value) => AsyncStorage.setItem(key, value).catch(() => undefined),
-    })),
+    storage: createPersistStorage(),
     partialize: ({token, ...persistedState}) => persistedState,
     skipHydration: true,
   }),

@@ -90,6 +90,7 @@ const useStyles = createThemedStyles(({colors}) =>
       fontFamily: FONTS.bold,
       fontSize: 18,
       color: colors.primary,
+      outlineColor: colors.accent,
     },
   }),
 );

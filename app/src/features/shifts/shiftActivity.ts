@@ -4,6 +4,7 @@ import {
   isCashOutKind,
   LARGE_DISCOUNT_PCT,
   type ShiftReport,
+  sumQty,
   toDecimal,
 } from '@plumtill/domain';
 
@@ -12,6 +13,7 @@ import {describeCorrection, describeLine, describePayment} from '../../utils/des
 import {formatTime} from '../../utils/formatDate';
 import {
   formatAmount,
+  formatCount,
   formatDeduction,
   formatPercent,
   formatSignedAmount,
@@ -122,7 +124,7 @@ function describeLateSale(
     details: omitFalsy([
       `Sold at ${formatTime(sale.soldAt, timeZone)}, ${isSoldAfterClose ? 'after' : 'before'} the close`,
       !hasCash && 'No cash taken',
-      hasCash && !isSoldAfterClose && `${cash} was in the count`,
+      hasCash && !isSoldAfterClose && `${cash} belongs in the count`,
     ]),
     warnings: omitFalsy([hasCash && isSoldAfterClose && `${cash} was never counted`]),
   };
@@ -147,5 +149,22 @@ export function listShiftActivity(report: ShiftReport, locale: BranchLocale): Sh
       report.largeDiscounts,
       describeLargeDiscount,
     ),
+  ]);
+}
+
+/** One short line for each kind of activity that deserves an owner's attention. */
+export function summarizeWarnings({
+  returns,
+  paymentCorrections,
+  largeDiscounts,
+}: ShiftReport): string[] {
+  const cashRefundCount = returns.filter(saleReturn => saleReturn.isCashRefundOfCardPayment).length;
+  const damagedQty = sumQty(returns.flatMap(({lines}) => lines.filter(line => !line.restock)));
+  return omitFalsy([
+    cashRefundCount > 0 && `${formatCount(cashRefundCount, 'card payment')} refunded in cash`,
+    damagedQty > 0 && `${formatCount(damagedQty, 'returned item')} not restocked`,
+    paymentCorrections.length > 0 && formatCount(paymentCorrections.length, 'payment correction'),
+    largeDiscounts.length > 0 &&
+      `${formatCount(largeDiscounts.length, 'discount')} above ${LARGE_DISCOUNT_PCT}%`,
   ]);
 }

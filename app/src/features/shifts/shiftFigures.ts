@@ -66,7 +66,7 @@ export function listCountRows(shift: Shift, currency: string): FigureRow[] {
   return omitFalsy([
     {label: 'Counted cash', value: formatAmount(countedCash, currency)},
     isAdjusted && {label: 'Difference at close', value: formatSignedAmount(difference, currency)},
-    isAdjusted && {label: 'Late sales in the count', value: formatDeduction(lateCash, currency)},
+    isAdjusted && {label: 'Late cash sales', value: formatDeduction(lateCash, currency)},
     {
       label: isAdjusted ? 'Adjusted difference' : 'Difference',
       value: formatSignedAmount(adjustedDifference, currency),

@@ -34,7 +34,7 @@ export function RefundSummary({control, sale, plan}: RefundSummaryProps) {
   const maxRefundCard = calculateMaxRefundCard(sale, sale.total);
   const netCash = serializeAmount(calculateNetCash(sale.total, sale));
   return (
-    <Card>
+    <Card title="Pay back">
       <Text variant="detail" color="textSecondary">
         The customer paid {describePayment(netCash, sale.paidCard, currency)}.
       </Text>

@@ -42,7 +42,7 @@ export function ReturnForm({title, sale, onRefund, onExchange}: ReturnFormProps)
   const schema = useMemo(() => createReturnFormSchema(sale), [sale]);
   const form = useApiForm({
     schema,
-    defaultValues: createReturnFormValues(sale),
+    values: createReturnFormValues(sale),
     request: ({lines, reason, refundCard}, id) =>
       api.createSaleReturn(sale.id, {
         id,

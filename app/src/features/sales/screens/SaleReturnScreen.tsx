@@ -1,9 +1,9 @@
-import type {Sale, SaleReturn} from '@plumtill/domain';
+import type {SaleReturn} from '@plumtill/domain';
 
 import {EmptyState} from '../../../components/common/EmptyState';
 import {QueryScreen} from '../../../components/common/QueryScreen';
 import {Screen} from '../../../components/common/Screen';
-import {useApiQuery, useSetQueryData} from '../../../hooks/useApiQuery';
+import {useApiQuery, useUpdateQueryData} from '../../../hooks/useApiQuery';
 import type {ScreenProps} from '../../../navigation/screenDefinition';
 import {useCartStore} from '../../../store/cartStore';
 import {ReturnForm} from '../components/ReturnForm';
@@ -14,14 +14,14 @@ export function SaleReturnScreen({navigation, route}: ScreenProps<'SaleReturn'>)
   const {saleId} = route.params;
   const query = useApiQuery('getSale', [saleId]);
   const {startExchange} = useCartStore();
-  const setSale = useSetQueryData('getSale', [saleId]);
+  const updateSale = useUpdateQueryData('getSale', [saleId]);
 
   // The cashier must see what to pay even if the connection drops right after the return.
-  function openReceipt(sale: Sale, saleReturn: SaleReturn) {
-    setSale({
+  function openReceipt(saleReturn: SaleReturn) {
+    updateSale(sale => ({
       ...sale,
       returns: [...sale.returns.filter(({id}) => id !== saleReturn.id), saleReturn],
-    });
+    }));
     navigation.replace('ReturnReceipt', {saleId, returnId: saleReturn.id, purpose: 'payout'});
   }
 
@@ -46,12 +46,7 @@ export function SaleReturnScreen({navigation, route}: ScreenProps<'SaleReturn'>)
             />
           </Screen>
         ) : (
-          <ReturnForm
-            title={TITLE}
-            sale={sale}
-            onRefund={saleReturn => openReceipt(sale, saleReturn)}
-            onExchange={openExchange}
-          />
+          <ReturnForm title={TITLE} sale={sale} onRefund={openReceipt} onExchange={openExchange} />
         )
       }
     </QueryScreen>

@@ -6,10 +6,11 @@ import {StyleSheet, View} from 'react-native';
 import {Screen} from '../../../components/common/Screen';
 import {FormAmountField, FormTextField, useApiForm} from '../../../components/form';
 import {Button, Notice, type Option, SegmentedTabs, type Status} from '../../../components/ui';
+import {useUpdateQueryData} from '../../../hooks/useApiQuery';
 import {useBranch} from '../../../hooks/useBranch';
 import type {ScreenProps} from '../../../navigation/screenDefinition';
 import {useApi} from '../../../services/appServices';
-import {useOpenShiftCache} from '../../../services/openShift/hooks';
+import {useOpenShift, useOpenShiftCache} from '../../../services/openShift/hooks';
 import {useShiftCloseBlockReason} from '../../../services/saleQueue/hooks';
 import {useMember} from '../../../store/sessionStore';
 import {formatAmount} from '../../../utils/formatNumber';
@@ -19,15 +20,21 @@ import {DenominationCounter} from '../components/DenominationCounter';
 import {DifferenceBar} from '../components/DifferenceBar';
 import {ExpectedTotals} from '../components/ExpectedTotals';
 import {MatchingSales} from '../components/MatchingSales';
+import {OpenExchangeNotice} from '../components/OpenExchangeNotice';
 import {OpenShiftGuard} from '../components/OpenShiftGuard';
 import {QueuedSalesNotice} from '../components/QueuedSalesNotice';
-import {ShiftTotals} from '../components/ShiftTotals';
+import {CardTotals, CashTotals} from '../components/ShiftTotals';
+import {WideColumns} from '../components/WideColumns';
 import {describeDifference} from '../shiftFigures';
 
 type CountMethod = CashCountValues['method'];
 
 const TITLE = 'Close shift';
-const UNCOUNTED_STATUS: Status = {label: 'Count the drawer', icon: 'calculate', tone: 'neutral'};
+const UNCOUNTED_STATUS: Status = {
+  label: 'Not counted yet',
+  icon: 'hourglass-empty',
+  tone: 'neutral',
+};
 const METHOD_OPTIONS: Option<CountMethod>[] = [
   {value: 'total', label: 'Enter total'},
   {value: 'denominations', label: 'Notes and coins'},
@@ -49,6 +56,8 @@ function ShiftCloseForm({shift, onClosed}: {shift: Shift; onClosed: () => void})
   const member = useMember();
   const {currency} = useBranch(shift.branchId);
   const {applyShift} = useOpenShiftCache();
+  const isOnThisDevice = useOpenShift().shift?.id === shift.id;
+  const updateReport = useUpdateQueryData('getShiftReport', [shift.id]);
   const isBlocked = useShiftCloseBlockReason(shift.id) !== null;
   const {expectedCash} = shift;
   const [refusedExpectedCash, setRefusedExpectedCash] = useState<string | null>(null);
@@ -59,6 +68,7 @@ function ShiftCloseForm({shift, onClosed}: {shift: Shift; onClosed: () => void})
     successMessage: 'Shift closed',
     onSuccess: closedShift => {
       applyShift(closedShift);
+      updateReport(report => ({...report, shift: closedShift}));
       onClosed();
     },
     onRefusal: ({code}) => {
@@ -89,7 +99,11 @@ function ShiftCloseForm({shift, onClosed}: {shift: Shift; onClosed: () => void})
         <>
           <DifferenceBar
             status={difference ? describeDifference(difference, currency) : UNCOUNTED_STATUS}
-            caption={countedCash && `Counted ${formatAmount(countedCash, currency)}`}
+            caption={
+              countedCash && values.method === 'denominations'
+                ? `Counted ${formatAmount(countedCash, currency)}`
+                : undefined
+            }
           />
           <Button
             label={TITLE}
@@ -101,6 +115,7 @@ function ShiftCloseForm({shift, onClosed}: {shift: Shift; onClosed: () => void})
         </>
       }>
       <QueuedSalesNotice shiftId={shift.id} />
+      {isOnThisDevice && <OpenExchangeNotice />}
       {refusedExpectedCash !== null && refusedExpectedCash !== expectedCash && (
         <Notice
           tone="warning"
@@ -108,38 +123,45 @@ function ShiftCloseForm({shift, onClosed}: {shift: Shift; onClosed: () => void})
           message={`Expected cash was ${formatAmount(refusedExpectedCash, currency)} and is now ${formatAmount(expectedCash, currency)}. Check your count, then close again.`}
         />
       )}
-      <View style={styles.count}>
-        <ExpectedTotals shift={shift} currency={currency} />
-        <SegmentedTabs options={METHOD_OPTIONS} value={values.method} onChange={selectMethod} />
-        {values.method === 'total' ? (
-          <FormAmountField
+      <WideColumns>
+        <View style={styles.column}>
+          <View style={styles.count}>
+            <ExpectedTotals shift={shift} currency={currency} />
+            <SegmentedTabs options={METHOD_OPTIONS} value={values.method} onChange={selectMethod} />
+            {values.method === 'total' ? (
+              <FormAmountField
+                control={control}
+                name="countedCash"
+                label="Counted cash"
+                currency={currency}
+                autoFocus={!isBlocked}
+                hasKeypad
+              />
+            ) : (
+              <DenominationCounter control={control} currency={currency} />
+            )}
+          </View>{' '}
+          <FormTextField
             control={control}
-            name="countedCash"
-            label="Counted cash"
-            currency={currency}
-            autoFocus={!isBlocked}
-            hasKeypad
+            name="note"
+            label="Note"
+            maxLength={LIMITS.noteLength}
+            placeholder={isNoteRequired ? 'Needed: why does the count differ?' : 'Optional'}
           />
-        ) : (
-          <DenominationCounter control={control} currency={currency} />
-        )}
-      </View>{' '}
-      <FormTextField
-        control={control}
-        name="note"
-        label="Note"
-        maxLength={LIMITS.noteLength}
-        placeholder={isNoteRequired ? 'Needed: why does the count differ?' : 'Optional'}
-      />
-      {difference !== undefined && <MatchingSales shift={shift} difference={difference} />}
-      {shift.memberId !== member.id && (
-        <Notice
-          message={`Sales still waiting on ${shift.memberName}'s device are not in these figures. The report adjusts the difference when they sync.`}
-        />
-      )}
-      <ShiftTotals shift={shift} />
+          {difference !== undefined && <MatchingSales shift={shift} difference={difference} />}
+        </View>
+        <View style={styles.column}>
+          {shift.memberId !== member.id && (
+            <Notice
+              message={`Sales still waiting on ${shift.memberName}'s device are not in these figures. The report adjusts the difference when they sync.`}
+            />
+          )}
+          <CashTotals shift={shift} />
+          <CardTotals shift={shift} />
+        </View>
+      </WideColumns>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({count: {gap: SPACING.sm}});
+const styles = StyleSheet.create({column: {gap: SPACING.lg}, count: {gap: SPACING.sm}});

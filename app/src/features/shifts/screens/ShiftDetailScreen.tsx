@@ -15,7 +15,8 @@ import {MatchingSales} from '../components/MatchingSales';
 import {QueuedSalesNotice} from '../components/QueuedSalesNotice';
 import {ShiftActivityList} from '../components/ShiftActivityList';
 import {ShiftResultCard} from '../components/ShiftResultCard';
-import {ShiftTotals} from '../components/ShiftTotals';
+import {CardTotals, CashTotals} from '../components/ShiftTotals';
+import {WideColumns} from '../components/WideColumns';
 import {type ShiftData, useShiftQuery} from '../queries';
 import {formatShiftSales} from '../shiftFigures';
 
@@ -90,11 +91,14 @@ function ShiftDetail({shift, report}: ShiftData) {
           ))}
         </Columns>
       )}
-      <ShiftResultCard shift={shift} />
+      <ShiftResultCard shift={shift} report={report} />
       {adjustedDifference !== null && (
         <MatchingSales shift={shift} difference={adjustedDifference} />
       )}
-      <ShiftTotals shift={shift} />
+      <WideColumns>
+        <CashTotals shift={shift} />
+        <CardTotals shift={shift} />
+      </WideColumns>
       {report && <ShiftActivityList report={report} />}
       {!isOpen && (
         <ListCard>

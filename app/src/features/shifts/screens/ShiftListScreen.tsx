@@ -29,9 +29,11 @@ export function ShiftListScreen({navigation}: ScreenProps<'Shifts'>) {
     enabled: canViewAll,
   });
   const memberOptions = (membersQuery.data?.items ?? [])
-    .filter(member => canAccessBranch(member, branch.id))
+    .filter(member => member.inviteStatus === 'accepted' && canAccessBranch(member, branch.id))
     .map(({id, displayName}) => ({value: id, label: displayName}));
   const canOpenShift = canOpen('ShiftOpen') && ownShift.status === 'ready' && !ownShift.shift;
+  const hasAnyShift =
+    openShifts.length > 0 || memberId !== '' || Boolean(historyQuery.data?.pages[0]?.items.length);
 
   const header = (
     <>
@@ -67,7 +69,7 @@ export function ShiftListScreen({navigation}: ScreenProps<'Shifts'>) {
       }>
       <PagedList
         query={historyQuery}
-        header={header}
+        header={hasAnyShift && header}
         getKey={shift => shift.id}
         renderItem={shift => <ShiftCard shift={shift} />}
         empty={

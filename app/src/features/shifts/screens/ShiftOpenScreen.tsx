@@ -68,7 +68,7 @@ export function ShiftOpenScreen({navigation, route}: ScreenProps<'ShiftOpen'>) {
         <Button label={TITLE} icon="lock-open" isLoading={form.isPending} onPress={form.submit} />
       }>
       {!isOnline && <Notice tone="warning" message="Opening a shift needs a connection." />}
-      <Text color="textSecondary">Count the cash in the drawer before your first sale.</Text>
+      <Text color="textSecondary">How much cash is in the drawer?</Text>
       <FormAmountField
         control={form.control}
         name="openingFloat"
