@@ -1,7 +1,7 @@
 import {once} from 'node:events';
 import type {AddressInfo} from 'node:net';
-import {text} from 'node:stream/consumers';
 
+import {type ParsedMail, simpleParser} from 'mailparser';
 import {SMTPServer} from 'smtp-server';
 import {afterAll, beforeAll, beforeEach, describe, expect, it, vi} from 'vitest';
 
@@ -10,7 +10,7 @@ import {createBusinessFixture, generateEmail, PASSWORD} from './support/fixtures
 import {extractLinkToken} from './support/mail';
 import {setUpTestServer} from './support/testServer';
 
-let receivedMessages: {recipients: string[]; text: string}[] = [];
+let receivedMessages: (ParsedMail & {recipients: string[]})[] = [];
 let isRejectingMail = false;
 let smtpMailer: Mailer;
 const logLines: string[] = [];
@@ -19,10 +19,11 @@ const smtpServer = new SMTPServer({
   disabledCommands: ['AUTH', 'STARTTLS'],
   disableReverseLookup: true,
   async onData(stream, {envelope}, callback) {
-    // Decodes as much of quoted-printable as a link needs.
-    const source = (await text(stream)).replaceAll('=\r\n', '').replaceAll('=3D', '=');
-    receivedMessages.push({recipients: envelope.rcptTo.map(({address}) => address), text: source});
-    callback(isRejectingMail ? new Error(`${source.match(/https:\S+/)} is blocklisted`) : null);
+    const message = await simpleParser(stream);
+    receivedMessages.push({...message, recipients: envelope.rcptTo.map(({address}) => address)});
+    callback(
+      isRejectingMail ? new Error(`${message.text.match(/https:\S+/)} is blocklisted`) : null,
+    );
   },
 });
 
@@ -57,11 +58,11 @@ async function createMailFixture(businessName = 'Linen & Co') {
 describe('invite mail', () => {
   it('reaches the SMTP server with a link on PUBLIC_URL', async () => {
     const {invitee, token} = await createMailFixture();
-    const [{recipients, text}] = receivedMessages;
+    const [{recipients, from, subject, text}] = receivedMessages;
     expect(recipients).toEqual([invitee.email]);
-    expect(text).toContain('From: till@example.com');
-    expect(text).toContain('Subject: Join Linen & Co on Plumtill');
-    expect(text).toContain(`\r\nhttps://till.example.com/invite?token=${token}\r\n`);
+    expect(from.text).toBe('till@example.com');
+    expect(subject).toBe('Join Linen & Co on Plumtill');
+    expect(text).toContain(`\nhttps://till.example.com/invite?token=${token}\n`);
   });
 
   it('reports a rejected mail as inviteStatus, until a resend succeeds', async () => {
@@ -75,8 +76,7 @@ describe('invite mail', () => {
 
   it('keeps a line break in the business name out of the headers', async () => {
     await createMailFixture('Linen\r\nBcc: other@example.com');
-    const [headers] = receivedMessages[0].text.split('\r\n\r\n');
-    expect(headers).not.toMatch(/^Bcc:/m);
+    expect(receivedMessages[0].bcc).toBeUndefined();
     expect(receivedMessages[0].recipients).toHaveLength(1);
   });
 });

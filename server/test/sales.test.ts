@@ -182,7 +182,7 @@ describe('a refused sale', () => {
       ],
       [[{taxable: false}], {}, buildConflict('price_changed', {lines: [currentPrice]})],
       [[{}], {taxRatePct: '5'}, buildConflict('price_changed', {taxRatePct: '0.0000', lines: []})],
-      [[{}], {shiftId: randomUUID()}, buildConflict('shift_not_open')],
+      [[{}], {shiftId: randomUUID()}, buildFieldErrors({shiftId: 'This shift no longer exists'})],
     ];
     for (const [lines, fields, refusal] of cases) {
       expect(await pos.sendSale(lines, {id, paidCash: '100', ...fields})).toMatchObject(refusal);
@@ -198,7 +198,10 @@ describe('a refused sale', () => {
     expect(await pos.sendSale([{}], payment, cashier)).toMatchObject(
       buildConflict('shift_not_open'),
     );
-    await pos.openShift(cashier);
+    const {id: shiftId} = await pos.openShift(cashier);
+    expect(await pos.sendSale([{}], {...payment, shiftId})).toMatchObject(
+      buildConflict('shift_not_open'),
+    );
     expect(await pos.sendSale([{lineDiscount: '0.01'}], payment, cashier)).toMatchObject(
       buildPermissionDenied('discount'),
     );

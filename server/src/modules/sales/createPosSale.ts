@@ -5,9 +5,11 @@ import {assertPermission} from '../../access';
 import type {MemberContext} from '../../context';
 import type {Transaction} from '../../db/database';
 import {createIdempotently, type Creation} from '../../db/idempotency';
+import {assertBusinessRow} from '../../db/tenancy';
 import {ConflictError, requireValue} from '../../errors';
 import {assertBranchActive} from '../branches/getBranch';
 import {createShiftNotOpenError, type LockedShift, lockOwnOpenShift} from '../shifts/lockShifts';
+import {shifts} from '../shifts/tables';
 import {
   assertVariantActive,
   getLineVariant,
@@ -65,6 +67,7 @@ async function insertPosSale(
   }
   const shift = await lockOwnOpenShift(tx, member, input.branchId);
   if (input.shiftId && input.shiftId !== shift.id) {
+    await assertBusinessRow(tx, member, shifts, 'shift', input.shiftId, 'shiftId');
     throw createShiftNotOpenError(input.shiftId);
   }
   const {branch} = shift;

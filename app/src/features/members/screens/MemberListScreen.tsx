@@ -3,12 +3,13 @@ import {type Branch, canEditMember, type Member} from '@plumtill/domain';
 import {EmptyState} from '../../../components/common/EmptyState';
 import {PagedList} from '../../../components/common/PagedList';
 import {Screen} from '../../../components/common/Screen';
-import {Button, ListCard, ListRow} from '../../../components/ui';
+import {Button, Initials, ListCard, ListRow} from '../../../components/ui';
 import {usePagedQuery} from '../../../hooks/useApiQuery';
 import type {ScreenProps} from '../../../navigation/screenDefinition';
 import {useBranches, useMember} from '../../../store/sessionStore';
 import {formatCount} from '../../../utils/formatNumber';
 import {ROLE_LABELS} from '../../../utils/roleLabels';
+import {getSeriesColor} from '../../../utils/theme';
 import {describeMemberStatus} from '../memberStatus';
 
 function describeBranches({role, branchIds}: Member, branches: Branch[]): string {
@@ -47,12 +48,11 @@ export function MemberListScreen({navigation}: ScreenProps<'Members'>) {
         query={query}
         getKey={member => member.id}
         empty={emptyState}
-        renderItem={member => (
+        renderItem={(member, index) => (
           <>
             <ListCard>
               <ListRow
-                icon="person"
-                tone={member.active ? 'brand' : 'neutral'}
+                leading={<Initials name={member.displayName} color={getSeriesColor(index)} />}
                 title={member.id === viewer.id ? `${member.displayName} (you)` : member.displayName}
                 subtitle={`${ROLE_LABELS[member.role]} · ${describeBranches(member, branches)}`}
                 status={describeMemberStatus(member)?.status}

@@ -85,8 +85,7 @@ export function SalesBarChart({byDay, range, currency}: SalesBarChartProps) {
               width={barWidth}
               height={Math.abs(value) * scale}
               rx={Math.min(barWidth / 2, 3)}
-              fill={value < 0 ? colors.danger : colors.accent}
-              opacity={index === selectedIndex ? 1 : 0.5}
+              fill={colors[index === selectedIndex ? 'primary' : 'accent']}
             />
           ))}
         </Svg>
