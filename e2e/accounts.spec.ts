@@ -1,4 +1,4 @@
-import {signIn, signUp} from './support/accountPage';
+import {signIn, signOut, signUp} from './support/accountPage';
 import {expect, openApp, test} from './support/fixtures';
 import {clickDialogButton, fillFields, getAlert, getButton} from './support/locators';
 import {generateEmail, PASSWORD} from './support/shop';
@@ -21,10 +21,7 @@ test('an owner signs in, picks a branch, switches it and signs out', async ({pag
   await expect(getButton(page, 'Sales today: £0.00')).toBeVisible();
 
   const token = await page.evaluate(() => localStorage.sessionToken);
-  await page.getByRole('tab', {name: 'More'}).click();
-  await getButton(page, 'Sign out').click();
-  await clickDialogButton(page, 'Sign out');
-  await expect(getButton(page, 'Sign in')).toBeVisible();
+  await signOut(page);
   const response = await page.request.get('/api/me', {headers: {authorization: `Bearer ${token}`}});
   expect(response.status()).toBe(401);
   expect(await page.evaluate(() => Object.keys(localStorage).join())).not.toContain('query-cache');

@@ -1,6 +1,6 @@
 import type {Page} from '@playwright/test';
 
-import {fillFields, getButton} from './locators';
+import {clickDialogButton, fillFields, getButton, openTab} from './locators';
 import {generateEmail, PASSWORD} from './shop';
 
 export async function signIn(page: Page, email: string, password = PASSWORD) {
@@ -18,4 +18,12 @@ export async function signUp(page: Page, email = generateEmail()) {
     Password: PASSWORD,
   });
   await getButton(page, 'Create business').click();
+}
+
+/** Starts on any tab and ends on the sign-in screen. */
+export async function signOut(page: Page) {
+  await openTab(page, 'More');
+  await getButton(page, 'Sign out').click();
+  await clickDialogButton(page, 'Sign out');
+  await getButton(page, 'Sign in').waitFor();
 }

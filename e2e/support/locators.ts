@@ -27,3 +27,7 @@ export async function fillFields(page: Page, valuesByLabel: Record<string, strin
 export function clickDialogButton(page: Page, name: string) {
   return getButton(page.getByRole('dialog'), name).click();
 }
+
+export function openTab(page: Page, name: string) {
+  return page.getByRole('tab', {name, exact: true}).click();
+}
