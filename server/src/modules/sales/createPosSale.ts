@@ -65,7 +65,11 @@ async function insertPosSale(
   if (hasDiscount(input.lines)) {
     assertPermission(member, 'discount');
   }
-  const shift = await lockOwnOpenShift(tx, member, input.branchId);
+  const variantIds = input.lines.map(line => line.variantId);
+  const [shift, variants] = await Promise.all([
+    lockOwnOpenShift(tx, member, input.branchId),
+    lockVariants(tx, member, variantIds, 'share'),
+  ]);
   if (input.shiftId && input.shiftId !== shift.id) {
     await assertBusinessRow(tx, member, shifts, 'shift', input.shiftId, 'shiftId');
     throw createShiftNotOpenError(input.shiftId);
@@ -73,8 +77,6 @@ async function insertPosSale(
   const {branch} = shift;
   assertBranchActive(branch);
 
-  const variantIds = input.lines.map(line => line.variantId);
-  const variants = await lockVariants(tx, member, variantIds, 'share');
   const lines = priceLines(input, branch, variants);
   const draft: SaleDraft = {
     id,
