@@ -140,7 +140,7 @@ function ShiftCloseForm({shift, onClosed}: {shift: Shift; onClosed: () => void})
             ) : (
               <DenominationCounter control={control} currency={currency} />
             )}
-          </View>{' '}
+          </View>
           <FormTextField
             control={control}
             name="note"
