@@ -1,17 +1,7 @@
 import {expect, type Page} from '@playwright/test';
 
-export function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', {name, exact: true});
-}
-
-export function getField(page: Page, name: string) {
-  return page.getByRole('textbox', {name, exact: true});
-}
-
-/** A line's card by its variant name, or a figure by "label: value". */
-export function getGroup(page: Page, name: string) {
-  return page.getByRole('group', {name, exact: true});
-}
+import {getButton, getField} from './locators';
+import type {Shop} from './shop';
 
 /** textsByLabel has "Quantity" or cells such as "M, Blue", and in a purchase "Unit cost". */
 export async function addItems(
@@ -47,4 +37,23 @@ export async function receiveAsOrdered(page: Page) {
   await getButton(page, 'Receive').click();
   await getButton(page, 'Confirm delivery').click();
   await expect(getButton(page, 'Return goods')).toBeVisible();
+}
+
+/** Returns the function that reads how many taps the page has had since this call. */
+export async function countTaps(page: Page) {
+  const counter = await page.evaluateHandle(() => {
+    const state = {tapCount: 0};
+    addEventListener('pointerdown', () => state.tapCount++, {capture: true});
+    return state;
+  });
+  return () => counter.evaluate(({tapCount}) => tapCount);
+}
+
+/** Orders 10 of each variant at 5.00. */
+export function createDraftByApi(shop: Shop, variants: {id: string}[]) {
+  return shop.owner.api.createPurchase({
+    warehouseId: shop.warehouse.id,
+    supplierName: 'Mill Supplies',
+    lines: variants.map(({id}) => ({variantId: id, qty: 10, unitCost: '5'})),
+  });
 }

@@ -10,6 +10,8 @@ import {Text} from './Text';
 
 interface ListRowProps {
   title: string;
+  /** For a title whose end tells it apart, such as a variant's name. */
+  isTitleUntruncated?: boolean;
   subtitle?: string;
   status?: Status;
   icon?: IconName;
@@ -27,6 +29,7 @@ interface ListRowProps {
 
 export function ListRow({
   title,
+  isTitleUntruncated,
   subtitle,
   status,
   icon,
@@ -43,7 +46,7 @@ export function ListRow({
     <Container role={props.onPress ? 'button' : 'group'} {...props} style={styles.row}>
       {icon ? <IconBadge icon={icon} tone={tone} /> : leading}
       <View style={styles.text}>
-        <Text variant="strong" numberOfLines={2}>
+        <Text variant="strong" numberOfLines={isTitleUntruncated ? undefined : 2}>
           {title}
         </Text>
         {Boolean(subtitle) && (

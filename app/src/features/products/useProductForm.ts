@@ -8,7 +8,7 @@ import {useApi} from '../../services/appServices';
 import {useCatalog} from '../../services/catalog/hooks';
 import {useActiveBranch} from '../../store/sessionStore';
 import type {AttributeDraft} from './attributeDrafts';
-import {useHomeCurrency} from './useHomeCurrency';
+import {useHomeCurrency} from '../../hooks/useHomeCurrency';
 import {useVariantEditor} from './useVariantEditor';
 import {
   type BaseAmounts,

@@ -23,5 +23,5 @@ export function explainCostChange(
     return `${movedValue} went back. Taking that out would give the ${formatQty(oldQty + qty)} left a cost you never paid, so the average stays.`;
   }
   const oldValue = `${formatQty(oldQty)} × ${formatCost(avgCostBefore)}`;
-  return `(${oldValue} ${qty < 0 ? '−' : '+'} ${movedValue}) ÷ ${formatQty(oldQty + qty)} = ${formatCost(avgCostAfter)}`;
+  return `(${oldValue} ${qty < 0 ? '−' : '+'} ${movedValue}) ÷ ${formatQty(oldQty + qty)} =\u00A0${formatCost(avgCostAfter)}`;
 }

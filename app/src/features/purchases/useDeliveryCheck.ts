@@ -22,7 +22,7 @@ export function useDeliveryCheck(purchase: Purchase) {
         .listLines()
         .filter(line => toCostedQty(line).qty === getOrderedQty(line));
       store.editLines(unchangedLines.map(({key}) => ({key, qty: '0'})));
-      showToast('Counting from 0. Scan everything that arrived.');
+      showToast('Counting from 0. Scan everything that arrived.', 'info');
     }
     const lines = listVariantLines();
     const line = lines.find(line => toCostedQty(line).qty < getOrderedQty(line)) ?? lines.at(-1);

@@ -38,6 +38,7 @@ export function AttachCodeSheet({code, onClose}: {code: string; onClose: () => v
       getKey={variant => variant.variantId}
       renderItem={variant => (
         <ListRow
+          isTitleUntruncated
           title={formatVariantName(variant)}
           subtitle={`${variant.sku} · ${variant.barcode ?? 'No barcode'}`}
           onPress={() => attachment.run(variant)}

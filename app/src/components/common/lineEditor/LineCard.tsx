@@ -35,16 +35,18 @@ export function LineCard({
       <View style={styles.header}>
         <View style={styles.fill}>
           <Text variant="strong">{name}</Text>
-          <Text variant="caption" color="textSecondary">
-            {caption}
-          </Text>
+          <View style={[styles.header, styles.details]}>
+            <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.fill}>
+              {caption}
+            </Text>
+            {status && <StatusChip {...status} />}
+            {amount !== undefined && (
+              <Text weight="bold" isTabular>
+                {amount}
+              </Text>
+            )}
+          </View>
         </View>
-        {status && <StatusChip {...status} />}
-        {amount !== undefined && (
-          <Text weight="bold" isTabular style={styles.amount}>
-            {amount}
-          </Text>
-        )}
         {isRemovable && (
           <IconButton
             icon="delete-outline"
@@ -79,12 +81,13 @@ export function LineFigure({label, value}: {label: string; value: string}) {
 
 const useStyles = createThemedStyles(({colors}) =>
   StyleSheet.create({
-    card: {gap: SPACING.sm, padding: 10, borderWidth: 2, borderColor: colors.card},
+    card: {gap: 6, padding: 10, borderWidth: 2, borderColor: colors.card},
     revealed: {borderColor: colors.accent},
     header: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
     fill: {flex: 1},
     figure: {flexShrink: 1, padding: 6},
-    amount: {maxWidth: '50%'},
+    // As high as a status, so the stepper stays under the thumb when one appears.
+    details: {minHeight: 26},
     removeButton: {marginHorizontal: -SPACING.sm, marginVertical: -SPACING.xs},
     fields: {flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.md},
   }),

@@ -83,6 +83,7 @@ export function QuantityGridSheet({
   });
   const filledCells = cells.flatMap(({qty}) => (qty === undefined ? [] : {qty}));
   const onlyCell = cells.length === 1 ? cells[0] : undefined;
+  const verb = variants.some(({variantId}) => store.findLine(variantId)) ? 'Change to' : 'Add';
   const invalidCell = cells.find(cell => cell.error);
   const costError =
     typedUnitCost && costInputSchema.safeParse(typedUnitCost).error?.issues[0]?.message;
@@ -148,7 +149,7 @@ export function QuantityGridSheet({
         submit,
       }}
       submitLabel={
-        filledCells.length > 0 ? `Add ${formatCount(sumQty(filledCells), 'item')}` : 'Done'
+        filledCells.length > 0 ? `${verb} ${formatCount(sumQty(filledCells), 'item')}` : 'Done'
       }
       onClose={onClose}>
       <ScanHandlerContext value={countScan}>

@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useStore} from 'zustand';
 
 import type {CatalogVariant} from '../../../services/catalog/catalogTypes';
 import {useCatalog, useCatalogRefreshOnFocus} from '../../../services/catalog/hooks';
@@ -7,10 +8,11 @@ import {SPACING} from '../../../utils/theme';
 import {showToast} from '../../ui';
 import {ScannerField} from '../ScannerField';
 import {Screen} from '../Screen';
+import {LineFilterBar, type LineFilterProps} from './LineFilterBar';
 import {LineList, type LineListProps} from './LineList';
 import {ScanHandlerContext} from './useScanGuard';
 
-export interface LinesScreenProps extends LineListProps {
+export interface LinesScreenProps extends LineListProps, LineFilterProps {
   title: string;
   subtitle?: string;
   footer: ReactNode;
@@ -42,9 +44,13 @@ export function ScannedLinesScreen({
   onUnknownCode = reportUnknownCode,
   toolbarAction,
   notice,
+  hasDifference,
   children,
   ...listProps
 }: ScannedLinesScreenProps) {
+  const {store} = listProps;
+  const isFilterOpen = useStore(store, state => state.filteredKeys !== null);
+  const hasSeveralLines = useStore(store, state => state.keys.length > 1);
   const catalog = useCatalog();
   useCatalogRefreshOnFocus();
 
@@ -58,11 +64,29 @@ export function ScannedLinesScreen({
       <Screen
         {...{title, subtitle, footer}}
         isScrollable={false}
+        actions={[
+          isFilterOpen
+            ? {icon: 'filter-list-off', label: 'Show all lines', onPress: store.closeFilter}
+            : hasSeveralLines && {
+                icon: 'filter-list',
+                label: 'Find a line',
+                onPress: () => store.filterLines(() => true),
+              },
+        ]}
         toolbar={
           <>
             <View style={styles.row}>
-              <ScannerField placeholder={scanPrompt} onScan={handleScan} style={styles.fill} />
-              {toolbarAction}
+              <ScannerField
+                placeholder={scanPrompt}
+                onScan={handleScan}
+                isHidden={isFilterOpen}
+                style={styles.fill}
+              />
+              {isFilterOpen ? (
+                <LineFilterBar store={store} hasDifference={hasDifference} />
+              ) : (
+                toolbarAction
+              )}
             </View>
             {notice}
           </>

@@ -33,6 +33,8 @@ interface LineState {
   /** Keeps its identity while lines are only edited, so a keystroke does not render the list. */
   keys: readonly string[];
   linesByKey: ReadonlyMap<string, EditorLine>;
+  /** A snapshot, so a line stays listed while it is edited. Null when no filter is open. */
+  filteredKeys: readonly string[] | null;
   isDirty: boolean;
   /** Each new object makes the list scroll to the line. */
   revealedLine: {key: string} | null;
@@ -53,6 +55,7 @@ function createLineStore(initialLines: readonly EditorLine[]) {
   let savedLines = initialLines;
   const store = createStore<LineState>(() => ({
     ...indexLines(initialLines),
+    filteredKeys: null,
     isDirty: false,
     revealedLine: null,
   }));
@@ -106,7 +109,14 @@ function createLineStore(initialLines: readonly EditorLine[]) {
         store.setState(indexLines(lines));
       }
     },
-    revealLine: (key: string) => store.setState({revealedLine: {key}}),
+    filterLines: (isListed: (line: EditorLine) => unknown) =>
+      store.setState({
+        filteredKeys: listLines()
+          .filter(isListed)
+          .map(line => line.key),
+      }),
+    closeFilter: () => store.setState({filteredKeys: null}),
+    revealLine: (key: string) => store.setState({revealedLine: {key}, filteredKeys: null}),
   };
 }
 

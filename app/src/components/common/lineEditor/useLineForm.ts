@@ -100,6 +100,7 @@ export function useLineForm<Values extends FieldValues, Output, LineInput, Resul
   });
 
   function submit() {
+    store.closeFilter();
     const lines = store.listLines().filter(toLineInput);
     const inputs = lines.map(toLineInput).filter(input => input !== undefined);
     const issues = linesSchema.safeParse(inputs).error?.issues ?? [];

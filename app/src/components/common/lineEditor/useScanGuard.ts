@@ -4,12 +4,11 @@ import type {TextInputSubmitEditingEvent} from 'react-native';
 import {useCatalog} from '../../../services/catalog/hooks';
 import {showToast} from '../../ui';
 
-/** A shorter code is indistinguishable from a typed quantity. */
 const MIN_CODE_LENGTH = 4;
+const MIN_BARCODE_LENGTH = 8;
+const BARCODE_DIGITS = new RegExp(`\\d{${MIN_BARCODE_LENGTH}}`);
 /** A scanner sends its characters faster than this; a thumb does not keep up that rate. */
-const MAX_SCAN_INTERVAL_MS = 120;
-const MIN_SCAN_CHANGE_COUNT = 7;
-const BARCODE_DIGITS = /\d{8}/;
+const MAX_BURST_INTERVAL_MS = 120;
 
 export const ScanHandlerContext = createContext<(code: string) => unknown>(() => {});
 
@@ -21,47 +20,58 @@ export function useScanGuard(value: string, onChangeText: (text: string) => void
   const catalog = useCatalog();
   const handleScan = use(ScanHandlerContext);
   const typingRef = useRef({
-    textAtFocus: value,
+    replacedText: value,
     textBeforeBurst: value,
-    changeCount: 0,
+    burstLength: 0,
     changedAt: 0,
   });
 
-  /** A GTIN also matches with leading zeros, so "10" and a scan can be split at two indexes. */
-  function findCodeIndex(text: string): number | undefined {
-    const indexes = Array.from(
-      {length: text.length - MIN_CODE_LENGTH + 1},
-      (_, index) => index,
-    ).filter(index => catalog.findByCode(text.slice(index)));
+  /** Typing over a selection with the same character causes no change, hence the 1. */
+  const isBurst = (length: number) => typingRef.current.burstLength >= length - 1;
+
+  function findScannedCode(text: string): string | undefined {
+    const codes = Array.from({length: text.length - MIN_CODE_LENGTH + 1}, (_, index) =>
+      text.slice(index),
+    )
+      // A typed number can end like a short code by chance.
+      .filter(
+        code =>
+          (code.length >= MIN_BARCODE_LENGTH || isBurst(code.length)) && catalog.findByCode(code),
+      );
+    // A GTIN also matches with leading zeros, so "10" and a scan can be split in two ways.
     return (
-      indexes.find(index => text.slice(0, index) === typingRef.current.textBeforeBurst) ??
-      indexes[0]
+      codes.find(code => typingRef.current.textBeforeBurst + code === text) ??
+      codes.find(code => code === text || code === catalog.findByCode(code)?.barcode) ??
+      codes[0]
     );
   }
 
   return {
     value,
     onFocus() {
-      typingRef.current.textAtFocus = value;
+      typingRef.current.replacedText = value;
     },
     onChangeText(text: string) {
       const typing = typingRef.current;
-      if (Date.now() - typing.changedAt > MAX_SCAN_INTERVAL_MS) {
-        Object.assign(typing, {textBeforeBurst: value, changeCount: 0});
+      if (Date.now() - typing.changedAt > MAX_BURST_INTERVAL_MS) {
+        typing.textBeforeBurst = value;
+        typing.burstLength = 0;
       }
-      typing.changeCount++;
+      if (value === '' || !text.startsWith(value)) {
+        typing.replacedText = value;
+      }
+      typing.burstLength++;
       typing.changedAt = Date.now();
       onChangeText(text);
     },
     onSubmitEditing({nativeEvent: {text}}: TextInputSubmitEditingEvent) {
-      const {textAtFocus, textBeforeBurst, changeCount} = typingRef.current;
-      const codeIndex = findCodeIndex(text);
-      if (codeIndex !== undefined) {
-        onChangeText(text.slice(0, codeIndex) || textAtFocus);
-        handleScan(text.slice(codeIndex));
-      } else if (changeCount >= MIN_SCAN_CHANGE_COUNT && BARCODE_DIGITS.test(text)) {
-        onChangeText(textBeforeBurst);
-        showToast("That barcode wasn't recognised. Scan it again.", 'warning');
+      const code = findScannedCode(text);
+      if (code) {
+        onChangeText(text.slice(0, -code.length) || typingRef.current.replacedText);
+        handleScan(code);
+      } else if (isBurst(MIN_BARCODE_LENGTH) && BARCODE_DIGITS.test(text)) {
+        onChangeText(typingRef.current.textBeforeBurst);
+        showToast("That scan wasn't read. Scan it again.", 'warning');
       }
     },
   };

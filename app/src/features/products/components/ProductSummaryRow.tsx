@@ -4,7 +4,7 @@ import {useNavigation} from '@react-navigation/native';
 import {ARCHIVED_STATUS} from '../../../components/common/RemovalActions';
 import {ListCard, ListRow} from '../../../components/ui';
 import {formatAmount, formatCount} from '../../../utils/formatNumber';
-import {useHomeCurrency} from '../useHomeCurrency';
+import {useHomeCurrency} from '../../../hooks/useHomeCurrency';
 
 interface ProductSummaryRowProps {
   product: ProductSummary;

@@ -5,6 +5,7 @@ import {DocumentCard} from '../../../components/common/DocumentCard';
 import {Notice, Text, ValueRow} from '../../../components/ui';
 import {useBranchFormat} from '../../../hooks/useBranchFormat';
 import {useCanOpen} from '../../../navigation/screenDefinition';
+import {formatCost, formatSignedAmount} from '../../../utils/formatNumber';
 import {explainCostChange} from '../explainCostChange';
 import {CostVarianceRow} from './CostVarianceRow';
 
@@ -23,11 +24,13 @@ function getDocumentName({supplierName, invoiceNumber, saleNumber}: CostHistoryR
   return saleNumber === null ? 'Product details' : `Sale #${saleNumber}`;
 }
 
-export function CostChangeCard({record}: {record: CostHistoryRecord}) {
+export function CostChangeCard({record, currency}: {record: CostHistoryRecord; currency: string}) {
   const navigation = useNavigation();
   const canOpen = useCanOpen();
   const format = useBranchFormat();
   const {purchaseId, saleId, avgCostBefore, avgCostAfter} = record;
+
+  const formatUnitCost = (cost: string) => formatCost(cost, currency);
 
   function getDocumentOpener() {
     if (purchaseId && canOpen('PurchaseDetail')) {
@@ -49,12 +52,15 @@ export function CostChangeCard({record}: {record: CostHistoryRecord}) {
         label="Average"
         value={
           toDecimal(avgCostBefore).eq(avgCostAfter)
-            ? `Stays ${format.formatCost(avgCostAfter)}`
-            : `${format.formatCost(avgCostBefore)} → ${format.formatCost(avgCostAfter)}`
+            ? `Stays ${formatUnitCost(avgCostAfter)}`
+            : `${formatUnitCost(avgCostBefore)} → ${formatUnitCost(avgCostAfter)}`
         }
       />
-      <Notice icon="calculate" message={explainCostChange(record, format.formatCost)} />
-      <CostVarianceRow costVariance={record.costVariance} />
+      <Notice icon="calculate" message={explainCostChange(record, formatUnitCost)} />
+      <CostVarianceRow
+        costVariance={record.costVariance}
+        formatSignedAmount={amount => formatSignedAmount(amount, currency)}
+      />
     </DocumentCard>
   );
 }

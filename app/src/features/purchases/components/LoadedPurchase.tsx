@@ -7,6 +7,7 @@ import {QueryScreen} from '../../../components/common/QueryScreen';
 import {Screen} from '../../../components/common/Screen';
 import {useApiQuery} from '../../../hooks/useApiQuery';
 import {useBranchFormat} from '../../../hooks/useBranchFormat';
+import {useActiveBranch, useBranches} from '../../../store/sessionStore';
 
 export interface PurchaseWithStock {
   purchase: Purchase;
@@ -48,26 +49,47 @@ function WrongStatusState({purchase}: {purchase: Purchase}) {
 
 /** Loads what a purchase's forms start from. children render their own Screen. */
 export function LoadedPurchase({title, purchaseId, requiredStatus, children}: LoadedPurchaseProps) {
+  const activeBranch = useActiveBranch();
+  const branches = useBranches();
   const purchaseQuery = useApiQuery('getPurchase', [purchaseId]);
   const stockQuery = useApiQuery('getPurchaseStock', [purchaseId]);
+
+  function renderPurchase(purchase: Purchase) {
+    if (purchase.status !== requiredStatus) {
+      return (
+        <Screen title={title}>
+          <WrongStatusState purchase={purchase} />
+        </Screen>
+      );
+    }
+    // The forms scan against the active branch's catalog, which holds one currency.
+    const branch = branches.find(({id}) => id === purchase.branchId) ?? activeBranch;
+    if (branch.currency !== activeBranch.currency) {
+      return (
+        <Screen title={title}>
+          <EmptyState
+            icon="storefront"
+            title={`Switch to ${branch.name}`}
+            message={`This purchase is in ${branch.currency}. Tap the branch name on Home to switch.`}
+          />
+        </Screen>
+      );
+    }
+    return (
+      <QueryScreen title={title} query={stockQuery}>
+        {({variants}) =>
+          children({
+            purchase,
+            stockByVariantId: new Map(variants.map(stock => [stock.variantId, stock])),
+          })
+        }
+      </QueryScreen>
+    );
+  }
+
   return (
     <QueryScreen title={title} query={purchaseQuery}>
-      {purchase =>
-        purchase.status === requiredStatus ? (
-          <QueryScreen title={title} query={stockQuery}>
-            {({variants}) =>
-              children({
-                purchase,
-                stockByVariantId: new Map(variants.map(stock => [stock.variantId, stock])),
-              })
-            }
-          </QueryScreen>
-        ) : (
-          <Screen title={title}>
-            <WrongStatusState purchase={purchase} />
-          </Screen>
-        )
-      }
+      {renderPurchase}
     </QueryScreen>
   );
 }

@@ -49,7 +49,10 @@ export function PurchaseAmendments({purchase}: {purchase: Purchase}) {
               value={value}
             />
           ))}
-          <CostVarianceRow costVariance={amendment.costVariance} branchId={purchase.branchId} />
+          <CostVarianceRow
+            costVariance={amendment.costVariance}
+            formatSignedAmount={format.formatSignedAmount}
+          />
         </DocumentCard>
       ))}
     </Section>

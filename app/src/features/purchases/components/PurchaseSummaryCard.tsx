@@ -1,4 +1,4 @@
-import {type Purchase, toDecimal} from '@plumtill/domain';
+import {calculatePurchaseTotal, type Purchase, toDecimal} from '@plumtill/domain';
 
 import {DocumentCard} from '../../../components/common/DocumentCard';
 import {Divider, Text, ValueRow} from '../../../components/ui';
@@ -8,6 +8,7 @@ import {getPurchaseLabel, PURCHASE_STATUS_CHIPS} from '../purchaseLabels';
 export function PurchaseSummaryCard({purchase}: {purchase: Purchase}) {
   const format = useBranchFormat(purchase.branchId);
   const {warehouseName, receivedAt, otherCharges} = purchase;
+  const keptLines = purchase.lines.map(line => ({...line, qty: line.qty - line.returnedQty}));
   const total = toDecimal(purchase.total);
   return (
     <DocumentCard
@@ -27,6 +28,12 @@ export function PurchaseSummaryCard({purchase}: {purchase: Purchase}) {
         </>
       )}
       <ValueRow isTotal label="Total" value={format.formatAmount(total)} />
+      {purchase.returns.length > 0 && (
+        <ValueRow
+          label="After returns"
+          value={format.formatAmount(calculatePurchaseTotal(keptLines, otherCharges))}
+        />
+      )}
     </DocumentCard>
   );
 }

@@ -1,4 +1,4 @@
-import {calculatePurchaseTotal, sumQty} from '@plumtill/domain';
+import {calculatePurchaseTotal, sumQty, toDecimal} from '@plumtill/domain';
 
 import {type LineStore, toCostedQty, useLines} from '../../../components/common/lineEditor';
 import {ValueRow} from '../../../components/ui';
@@ -17,6 +17,11 @@ export function PurchaseTotal({store, label = 'Total', otherCharges = '0'}: Purc
   return (
     <ValueRow
       label={`${label} for ${formatCount(sumQty(lines), 'item')}`}
+      caption={
+        toDecimal(otherCharges).gt(0)
+          ? `With ${format.formatAmount(otherCharges)} other charges`
+          : undefined
+      }
       value={format.formatAmount(calculatePurchaseTotal(lines, otherCharges))}
     />
   );

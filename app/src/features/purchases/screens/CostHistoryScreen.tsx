@@ -5,33 +5,41 @@ import {PagedList} from '../../../components/common/PagedList';
 import {Screen} from '../../../components/common/Screen';
 import {Columns, FigureCard, Text} from '../../../components/ui';
 import {useApiQuery, usePagedQuery} from '../../../hooks/useApiQuery';
-import {useBranchFormat} from '../../../hooks/useBranchFormat';
+import {useHomeCurrency} from '../../../hooks/useHomeCurrency';
 import {type ScreenProps, useCanOpen} from '../../../navigation/screenDefinition';
+import {formatCost} from '../../../utils/formatNumber';
 import {CostChangeCard} from '../components/CostChangeCard';
 
 export function CostHistoryScreen({navigation, route}: ScreenProps<'CostHistory'>) {
   const {variantId} = route.params;
   const canOpen = useCanOpen();
-  const format = useBranchFormat();
+  const homeCurrency = useHomeCurrency();
   const variant = useApiQuery('getVariant', [variantId]).data;
+  const product = useApiQuery('getProduct', [variant?.productId ?? ''], {
+    enabled: Boolean(variant),
+  }).data;
+  const currency = product?.currency ?? homeCurrency;
   const query = usePagedQuery('listCostHistory', [variantId, {}]);
   return (
     <Screen
       title="Cost history"
-      subtitle={variant && formatVariantName(variant)}
+
       isScrollable={false}>
       <PagedList
         query={query}
         getKey={record => record.id}
-        renderItem={record => <CostChangeCard record={record} />}
+        renderItem={record => <CostChangeCard record={record} currency={currency} />}
         header={
           variant?.avgCost !== undefined && (
             <>
+              <Text role="heading" aria-level={2} variant="heading">
+                {formatVariantName(variant)}
+              </Text>
               <Columns>
-                <FigureCard label="Average cost" value={format.formatCost(variant.avgCost)} />
+                <FigureCard label="Average cost" value={formatCost(variant.avgCost, currency)} />
                 <FigureCard
                   label="Last paid"
-                  value={variant.lastCost ? format.formatCost(variant.lastCost) : '–'}
+                  value={variant.lastCost ? formatCost(variant.lastCost, currency) : '–'}
                 />
               </Columns>
               <Text variant="caption" color="textSecondary">

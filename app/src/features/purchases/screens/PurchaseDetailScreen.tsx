@@ -8,7 +8,7 @@ import {
 import {ItemList} from '../../../components/common/ItemList';
 import {QueryScreen} from '../../../components/common/QueryScreen';
 import {Screen} from '../../../components/common/Screen';
-import {Button, Columns, ListCard, ListRow, Section} from '../../../components/ui';
+import {Button, Columns, ListCard, ListRow, Section, Text} from '../../../components/ui';
 import {useApiAction} from '../../../hooks/useApiAction';
 import {useApiQuery} from '../../../hooks/useApiQuery';
 import {useBranchFormat} from '../../../hooks/useBranchFormat';
@@ -75,6 +75,7 @@ function PurchaseDetail({purchase, navigation}: {purchase: Purchase} & Pick<Prop
     return (
       <ListCard>
         <ListRow
+          isTitleUntruncated
           title={formatVariantName(line)}
           subtitle={`${formatQty(line.qty)} × ${format.formatCost(line.unitCost)}${returnedText}`}
           status={getDifferenceStatus(line.qty - line.orderedQty)}
@@ -131,7 +132,14 @@ function PurchaseDetail({purchase, navigation}: {purchase: Purchase} & Pick<Prop
             <PurchaseSummaryCard purchase={purchase} />
             {links.length > 0 && <ListCard>{links}</ListCard>}
             <PurchaseAmendments purchase={purchase} />
-            <Section title={formatLineCount(purchase.lines)} />
+            <Section
+              title={formatLineCount(purchase.lines)}
+              trailing={
+                <Text variant="caption" color="textSecondary">
+                  Tap for cost history
+                </Text>
+              }
+            />
           </>
         }
       />

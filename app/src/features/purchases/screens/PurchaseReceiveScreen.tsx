@@ -14,9 +14,10 @@ import {
   useLines,
 } from '../../../components/common/lineEditor';
 import {FormSwitchRow} from '../../../components/form';
-import {Button, Chip, ChipRow} from '../../../components/ui';
+import {Button, Chip, ChipRow, showToast} from '../../../components/ui';
 import type {ScreenProps} from '../../../navigation/screenDefinition';
 import {useApi} from '../../../services/appServices';
+import {refreshQueries} from '../../../services/queryClient';
 import {formatCount, formatQty} from '../../../utils/formatNumber';
 import {getDifferenceStatus} from '../../../utils/getDifferenceStatus';
 import {CostWarnings} from '../components/CostWarnings';
@@ -36,7 +37,9 @@ type Props = ScreenProps<'PurchaseReceive'>;
 export function PurchaseReceiveScreen({navigation, route}: Props) {
   return (
     <LoadedPurchase title={TITLE} purchaseId={route.params.purchaseId} requiredStatus="draft">
-      {loaded => <ReceiveForm navigation={navigation} {...loaded} />}
+      {loaded => (
+        <ReceiveForm key={loaded.purchase.lines[0]?.id} navigation={navigation} {...loaded} />
+      )}
     </LoadedPurchase>
   );
 }
@@ -72,12 +75,20 @@ function ReceiveForm({
     schema: optionsSchema,
     values: {createBackorder: true},
     linesSchema,
-    // Every line is sent, so the server refuses a draft that was edited since it was shown.
+    // Editing a draft replaces its line ids. Sending every line makes the server refuse stale ones.
     toLineInput: ({key, qty, unitCost}) => ({purchaseLineId: key, qty, unitCost}),
     request: input => api.receivePurchase(purchase.id, input),
     successMessage: ({lines, warehouseName}) =>
       `${formatCount(sumQty(lines), 'item')} added to ${warehouseName}`,
     onSuccess: () => navigation.goBack(),
+    onRefusal: ({fieldErrors}) => {
+      const isStale = fieldErrors?.['lines.0.purchaseLineId'] !== undefined;
+      if (isStale) {
+        showToast('Someone has edited this draft. Check it again before you confirm.', 'warning');
+        void refreshQueries();
+      }
+      return isStale;
+    },
   });
 
   function renderLine(line: EditorLine) {
@@ -108,6 +119,7 @@ function ReceiveForm({
       scanPrompt="Scan to count what arrived"
       store={store}
       onVariantScan={countScan}
+      hasDifference={line => toCostedQty(line).qty !== getOrderedQty(line)}
       renderLine={renderLine}
       header={
         <ChipRow>

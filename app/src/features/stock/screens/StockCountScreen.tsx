@@ -66,7 +66,7 @@ function describeDifferences(lines: EditorLine[]): string {
 
 function CountSummary({store}: {store: LineStore}) {
   const lines = useLines(store).filter(line => line.qty !== '');
-  return (
+  return lines.length === 0 ? null : (
     <ValueRow
       label={`${formatCount(lines.length, 'line')} counted`}
       value={describeDifferences(lines)}
@@ -108,6 +108,7 @@ function StockCountForm({
       store={store}
       warehouseId={warehouseId}
       minQty={0}
+      hasDifference={line => getCountDifference(line) !== 0}
       emptyMessage="Scan each item on the shelf, or find a product and type how many there are."
       renderLine={line => <CountLine store={store} line={line} />}
       header={

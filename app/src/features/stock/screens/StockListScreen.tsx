@@ -45,6 +45,7 @@ export function StockListScreen({navigation, route}: ScreenProps<'Stock'>) {
     return (
       <ListCard>
         <ListRow
+          isTitleUntruncated
           title={formatVariantName(level)}
           subtitle={`${level.warehouseName} · ${branch?.name ?? level.sku}`}
           status={getStockStatus(level)}

@@ -1,4 +1,4 @@
-import {useActiveBranch, useBusiness} from '../../store/sessionStore';
+import {useActiveBranch, useBusiness} from '../store/sessionStore';
 
 /** The currency of a product whose own is null. */
 export function useHomeCurrency(): string {
