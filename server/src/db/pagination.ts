@@ -57,10 +57,27 @@ export function defineKeyset<Key extends string>(
 
   function buildCursorCondition(cursor: string | undefined): SQL | undefined {
     const operator = sql.raw(direction === 'asc' ? '>' : '<');
-    return cursor ? sql`${columns} ${operator} ${decodeCursor(cursor)}` : undefined;
+    if (!cursor) {
+      return undefined;
+    }
+    const values = decodeCursor(cursor);
+    const rowCondition = sql`${columns} ${operator} ${values}`;
+    // No index serves a row comparison across tables, so the first column gets its own bound.
+    const spansTables = columns.some(column => column.table !== columns[0]?.table);
+    return spansTables
+      ? and(sql`${columns[0]} ${operator}= ${values[0]}`, rowCondition)
+      : rowCondition;
+  }
+
+  /** rows were fetched with a limit of limit + 1. */
+  function buildPage<Row extends Record<Key, unknown>>(rows: Row[], limit: number): Page<Row> {
+    const lastRow = rows.length > limit ? rows[limit - 1] : undefined;
+    return {items: rows.slice(0, limit), nextCursor: lastRow ? encodeCursor(lastRow) : null};
   }
 
   return {
+    buildCursorCondition,
+    buildPage,
     /** select has its FROM and joins, but no WHERE, ORDER BY or LIMIT. */
     async fetchPage<Row extends Record<Key, unknown>>(
       select: PageableSelect<Row>,
@@ -71,8 +88,7 @@ export function defineKeyset<Key extends string>(
         .where(and(condition, buildCursorCondition(cursor)))
         .orderBy(...orderBy)
         .limit(limit + 1);
-      const lastRow = rows.length > limit ? rows[limit - 1] : undefined;
-      return {items: rows.slice(0, limit), nextCursor: lastRow ? encodeCursor(lastRow) : null};
+      return buildPage(rows, limit);
     },
   };
 }
