@@ -1,16 +1,7 @@
-import type {Page} from '@playwright/test';
-
 import {expect, openApp, test} from './support/fixtures';
-import {addAttribute, fillProductForm, getTextbox, saveProduct} from './support/productPage';
+import {clickDialogButton, getButton, getField} from './support/locators';
+import {addAttribute, fillProductForm, saveProduct} from './support/productPage';
 import type {Shop} from './support/shop';
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', {name, exact: true}).click();
-}
-
-function confirmDialog(page: Page, name: string) {
-  return page.getByRole('dialog').getByRole('button', {name, exact: true}).click();
-}
 
 async function getFirstProduct({owner: {api}}: Shop, search?: string) {
   const {items} = await api.listProducts({search});
@@ -20,25 +11,28 @@ async function getFirstProduct({owner: {api}}: Shop, search?: string) {
 test('sizes S, M and colours Red, Blue save as 4 variants', async ({page, shop}) => {
   await shop.createProduct({name: 'Wool scarf', barcode: '5012345678900'});
   await openApp(page, shop.owner, '/products');
-  await pressButton(page, 'Add a product');
-  await pressButton(page, 'Save product');
+  await getButton(page, 'Add a product').click();
+  await getButton(page, 'Save product').click();
   await expect(page.getByText('Required')).toBeVisible();
 
   await fillProductForm(page, {price: '47,90', cost: '20', sizes: 'S, M'});
-  await pressButton(page, 'New category');
-  await getTextbox(page, 'Category name').fill('Shirts');
-  await pressButton(page, 'Add category');
+  await getButton(page, 'New category').click();
+  await getField(page, 'Category name').fill('Shirts');
+  await getButton(page, 'Add category').click();
   await expect(page.getByRole('dialog')).toBeHidden();
-  await getTextbox(page, 'Price of M').fill('52');
+  await getField(page, 'Price of M').fill('52');
   await addAttribute(page, 'Colour', 'Red, Blue');
   await expect(page.getByRole('heading', {name: '4 variants'})).toBeVisible();
 
   await page.getByRole('radio', {name: 'Barcode'}).click();
-  await getTextbox(page, 'Barcode of S, Red').click();
-  await page.keyboard.type('SR-1\n5012345678900\nMR-1\n');
-  await pressButton(page, 'Save product');
+  await getField(page, 'Barcode of S, Red').click();
+  for (const barcode of ['SR-1', '5012345678900', 'MR-1']) {
+    await page.locator('input:focus').fill(barcode);
+    await page.keyboard.press('Enter');
+  }
+  await getButton(page, 'Save product').click();
   await expect(page.getByText('Wool scarf already has this barcode', {exact: true})).toBeVisible();
-  await getTextbox(page, 'Barcode of S, Blue').fill('SB-1');
+  await getField(page, 'Barcode of S, Blue').fill('SB-1');
   await saveProduct(page);
 
   await expect(page.getByRole('button', {name: /Linen shirt/})).toContainText(
@@ -60,24 +54,25 @@ test('editing the options keeps each variant with its stock and cost', async ({p
   await openApp(page, shop.owner, '/products');
   await page.getByRole('button', {name: /Linen shirt/}).click();
 
-  await pressButton(page, 'Edit M');
-  await confirmDialog(page, 'Remove');
+  await getButton(page, 'Edit M').click();
+  await clickDialogButton(page, 'Remove');
   await expect(page.getByText('Saving archives 1 variant')).toBeVisible();
-  await pressButton(page, 'Save product');
+  await getButton(page, 'Save product').click();
   await expect(page.getByText('Linen shirt (M) still has stock.')).toBeVisible();
-  await pressButton(page, 'Back');
-  await confirmDialog(page, 'Keep editing');
+  await getButton(page, 'Back').click();
+  await clickDialogButton(page, 'Keep editing');
 
-  await getTextbox(page, 'Size values').fill('M');
-  await pressButton(page, 'Edit S');
+  await getField(page, 'Size values').fill('M');
+  await getButton(page, 'Edit S').click();
   await page.getByRole('dialog').getByLabel('Name').fill('Small');
-  await confirmDialog(page, 'Done');
+  await clickDialogButton(page, 'Done');
   await addAttribute(page, 'Colour', 'Black, Red');
-  await getTextbox(page, 'Price').fill('55');
+  await getField(page, 'Price').fill('55');
   await shop.receiveStock([medium], 4, '30');
+  await shop.owner.api.updateProduct(small.productId, {name: 'Linen blouse'});
   await saveProduct(page);
 
-  const {variants} = await getFirstProduct(shop);
+  const {variants} = await getFirstProduct(shop, 'blouse');
   expect(variants).toMatchObject([
     {id: small.id, sku: small.sku, attrs: {Size: 'Small', Colour: 'Black'}, price: '55.00'},
     {attrs: {Size: 'Small', Colour: 'Red'}, price: '55.00'},
@@ -94,15 +89,15 @@ test('a grid of 600 variants mounts few rows and sets the filtered ones at once'
   const listValues = (prefix: string, length: number) =>
     Array.from({length}, (_, index) => `${prefix}${index + 10}`).join(', ');
   await openApp(page, shop.owner, '/products');
-  await pressButton(page, 'Add a product');
+  await getButton(page, 'Add a product').click();
   await fillProductForm(page, {sizes: listValues('W', 30), colours: listValues('Shade ', 20)});
   await expect(page.getByRole('heading', {name: '600 variants'})).toBeVisible();
   expect(await page.getByLabel(/^Price of/).count()).toBeLessThan(40);
 
-  await getTextbox(page, 'Find a variant').fill('w39');
-  await pressButton(page, 'Set all 20');
+  await getField(page, 'Find a variant').fill('w39');
+  await getButton(page, 'Set all 20').click();
   await page.getByRole('dialog').getByLabel('Price').fill('60');
-  await confirmDialog(page, 'Apply');
+  await clickDialogButton(page, 'Apply');
   await saveProduct(page);
 
   const {variants} = await getFirstProduct(shop);
@@ -117,13 +112,13 @@ test('categories form a tree that filters products, which are archived or delete
   shop,
 }) => {
   await openApp(page, shop.owner, '/categories');
-  await pressButton(page, 'Add a category');
-  await getTextbox(page, 'Name').fill('Clothing');
-  await pressButton(page, 'Save category');
-  await pressButton(page, 'Add a subcategory to Clothing');
-  await getTextbox(page, 'Name').fill('Shirts');
-  await pressButton(page, 'Save category');
-  await pressButton(page, 'Clothing');
+  await getButton(page, 'Add a category').click();
+  await getField(page, 'Name').fill('Clothing');
+  await getButton(page, 'Save category').click();
+  await getButton(page, 'Add a subcategory to Clothing').click();
+  await getField(page, 'Name').fill('Shirts');
+  await getButton(page, 'Save category').click();
+  await getButton(page, 'Clothing').click();
   await expect(page.getByLabel('Subcategory of').getByRole('option')).toHaveText([
     'None (top level)',
   ]);
@@ -131,7 +126,7 @@ test('categories form a tree that filters products, which are archived or delete
   const [, shirts] = (await shop.owner.api.listCategories({})).items;
   await shop.createProduct({categoryId: shirts.id, qty: 1});
   await page.goto('/products/form?barcode=5012345678900');
-  await expect(getTextbox(page, 'Barcode')).toHaveValue('5012345678900');
+  await expect(getField(page, 'Barcode')).toHaveValue('5012345678900');
   await fillProductForm(page, {name: 'Lip balm'});
   await saveProduct(page);
 
@@ -141,19 +136,19 @@ test('categories form a tree that filters products, which are archived or delete
   await page.getByRole('radio', {name: 'Clothing'}).click();
   await expect(productRows).toHaveText([/Linen shirt/]);
   await productRows.click();
-  await pressButton(page, 'Delete');
-  await confirmDialog(page, 'Delete');
+  await getButton(page, 'Delete').click();
+  await clickDialogButton(page, 'Delete');
   await expect(page.getByText('Archive it instead')).toBeVisible();
-  await pressButton(page, 'Archive');
-  await confirmDialog(page, 'Archive');
+  await getButton(page, 'Archive').click();
+  await clickDialogButton(page, 'Archive');
   await expect(page.getByText('This category has no products yet.')).toBeVisible();
   await page.getByRole('radio', {name: 'Archived'}).click();
   await expect(productRows).toHaveText([/Linen shirt/]);
 
   await page.getByRole('radio', {name: 'All'}).click();
-  await getTextbox(page, 'Search products').fill('5012345678900');
+  await getField(page, 'Search products').fill('5012345678900');
   await productRows.click();
-  await pressButton(page, 'Delete');
-  await confirmDialog(page, 'Delete');
+  await getButton(page, 'Delete').click();
+  await clickDialogButton(page, 'Delete');
   await expect(page.getByText('No products found')).toBeVisible();
 });

@@ -10,3 +10,7 @@ CREATE TRIGGER stock_moves_append_only BEFORE UPDATE OR DELETE OR TRUNCATE ON st
 --> statement-breakpoint
 CREATE TRIGGER ledger_entries_append_only BEFORE UPDATE OR DELETE OR TRUNCATE ON ledger_entries
   FOR EACH STATEMENT EXECUTE FUNCTION reject_modification();
+--> statement-breakpoint
+-- A receipt updates neighbouring variants together. With room for a second version of each row on
+-- its page, those updates write no index entries.
+ALTER TABLE variants SET (fillfactor = 45);

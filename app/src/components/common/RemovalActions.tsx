@@ -10,6 +10,7 @@ interface RemovalActionsProps {
   deleteMessage?: string;
   setArchived: (archived: boolean) => Promise<unknown>;
   deleteRecord: () => Promise<void>;
+  isDeletable?: boolean;
   onSuccess: () => void;
 }
 
@@ -20,6 +21,7 @@ export function RemovalActions({
   deleteMessage = "This can't be undone.",
   setArchived,
   deleteRecord,
+  isDeletable = true,
   onSuccess,
 }: RemovalActionsProps) {
   const archiving = useApiAction({
@@ -50,13 +52,15 @@ export function RemovalActions({
         isLoading={archiving.isPending}
         onPress={archiving.run}
       />
-      <Button
-        label="Delete"
-        icon="delete-outline"
-        variant="danger"
-        isLoading={deletion.isPending}
-        onPress={deletion.run}
-      />
+      {isDeletable && (
+        <Button
+          label="Delete"
+          icon="delete-outline"
+          variant="danger"
+          isLoading={deletion.isPending}
+          onPress={deletion.run}
+        />
+      )}
     </Columns>
   );
 }

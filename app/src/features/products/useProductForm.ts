@@ -1,4 +1,9 @@
-import {type CreateProductInput, createProductSchema, type Product} from '@plumtill/domain';
+import {
+  type CreateProductInput,
+  createProductSchema,
+  type Product,
+  type UpdateProductInput,
+} from '@plumtill/domain';
 import {useNavigation} from '@react-navigation/native';
 import {useWatch} from 'react-hook-form';
 import {z} from 'zod';
@@ -32,6 +37,26 @@ export function useProductForm(product: Product | undefined, initialBarcode?: st
   const homeCurrency = useHomeCurrency();
   const branchCurrency = useActiveBranch().currency;
   const editor = useVariantEditor(product, initialBarcode);
+  const savedValues: ProductValues = {
+    name: product?.name ?? '',
+    categoryId: product?.categoryId ?? null,
+    basePrice: product?.basePrice ?? '',
+    baseCost: product?.baseCost ?? '',
+    taxable: product?.taxable ?? true,
+    trackStock: product?.trackStock ?? true,
+    currency: product ? (product.currency ?? homeCurrency) : branchCurrency,
+  };
+
+  /** Leaves out what the user did not change, which a colleague may have edited meanwhile. */
+  function selectChanges({attributes, ...input}: CreateProductInput): UpdateProductInput {
+    const changes = Object.entries(input).filter(
+      ([field, value]) => value !== savedValues[field as keyof ProductValues],
+    );
+    return {
+      ...Object.fromEntries(changes),
+      attributes: editor.hasEditedAttributes ? attributes : undefined,
+    };
+  }
 
   const form = useApiForm({
     schema: z.preprocess(
@@ -42,15 +67,7 @@ export function useProductForm(product: Product | undefined, initialBarcode?: st
       }),
       createProductSchema,
     ),
-    values: {
-      name: product?.name ?? '',
-      categoryId: product?.categoryId ?? null,
-      basePrice: product?.basePrice ?? '',
-      baseCost: product?.baseCost ?? '',
-      taxable: product?.taxable ?? true,
-      trackStock: product?.trackStock ?? true,
-      currency: product ? (product.currency ?? homeCurrency) : branchCurrency,
-    },
+    values: savedValues,
     shouldConfirmLeave: false,
     getFieldLabel: path => {
       const [list, index] = path.split('.');
@@ -60,7 +77,7 @@ export function useProductForm(product: Product | undefined, initialBarcode?: st
     },
     request: async (input, id) => {
       const savedProduct = await (product
-        ? api.updateProduct(product.id, input)
+        ? api.updateProduct(product.id, selectChanges(input))
         : api.createProduct({...input, id}));
       // The previous screen may look the product up as soon as this one closes.
       await catalog.refreshProduct(savedProduct.id);

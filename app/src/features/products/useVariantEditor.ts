@@ -61,6 +61,7 @@ export function useVariantEditor(product: Product | undefined, initialBarcode?: 
     ...plan,
     attributeDrafts,
     edits,
+    hasEditedAttributes: editedDrafts !== undefined,
     isDirty: editedDrafts !== undefined || edits !== initialEdits,
     setAttributeDrafts,
     editRows,

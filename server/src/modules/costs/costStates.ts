@@ -14,16 +14,16 @@ export interface VariantCostState {
   costVersion: number;
 }
 
-// in_transit starts from the few sent transfers, so it does not read a variant's past ones.
+// sent_lines starts from the few sent transfers, so it does not read a variant's past ones.
 const selectCostStates = prepareSql<{businessId: string; variantIds: string[]}, VariantCostState>(
   params => sql`
-    with in_transit as materialized (
-      select variant_id, sum(qty) as qty
-      from transfer_lines
+    with sent_lines as materialized (
+      select variant_id, qty from transfer_lines
       where transfer_id = any(array(
         select id from transfers where business_id = ${params.businessId} and status = 'sent'
       ))
-      group by variant_id
+    ), in_transit as (
+      select variant_id, sum(qty) as qty from sent_lines group by variant_id
     )
     select id as "variantId", avg_cost as "avgCost", highest_cost as "highestCost",
       last_cost as "lastCost", cost_version as "costVersion",

@@ -50,7 +50,8 @@ const insertCostChanges = prepareSql<{records: HistoryRow[]; states: StateRow[]}
 });
 
 export function calculateMeanCost(lines: readonly CostedQty[]): string {
-  return serializeCost(calculateAverageCost(0, 0, lines));
+  const soleLine = lines.length === 1 ? lines[0] : undefined;
+  return serializeCost(soleLine?.unitCost ?? calculateAverageCost(0, 0, lines));
 }
 
 /** The only writer of avgCost and the cost history. Returns the sum of the cost variances. */

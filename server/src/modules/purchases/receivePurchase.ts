@@ -18,32 +18,27 @@ import {assertVariantActive, getLockedVariant, lockVariants} from '../stock/lock
 import {lockStockLevels} from '../stock/stockWriter';
 import {assertWarehouseActive} from '../warehouses/getWarehouse';
 import {writeDraft} from './drafts';
-import {getPurchase, type LockedPurchase, lockPurchase, matchPurchaseLines} from './getPurchase';
+import {type LockedPurchase, lockPurchase, matchPurchaseLines} from './getPurchase';
 import {calculateCheckedTotal, postPurchase, updatePurchaseLines} from './purchaseWriter';
 import {purchases} from './tables';
 
-/** The rest of the order, at the latest costs. It will come with its own invoice and charges. */
+/** The rest of the order at the latest costs, which will have its own invoice and charges. */
 async function createBackorder(
   tx: Transaction,
   context: MemberContext,
-  purchase: LockedPurchase,
-  checkedLines: PurchaseLine[],
-): Promise<void> {
-  const {id: backorderOfId, branchId, warehouseId, supplierName} = purchase;
-  const lines = checkedLines
+  {id: backorderOfId, branchId, warehouseId, supplierName}: LockedPurchase,
+  receivedLines: PurchaseLine[],
+): Promise<string | null> {
+  const lines = receivedLines
     .map(line => ({...line, qty: line.orderedQty - line.qty}))
     .filter(line => line.qty > 0);
-  if (lines.length > 0) {
-    await writeDraft(tx, context, {
-      id: randomUUID(),
-      backorderOfId,
-      branchId,
-      warehouseId,
-      supplierName,
-      otherCharges: '0.00',
-      lines,
-    });
+  if (lines.length === 0) {
+    return null;
   }
+  const id = randomUUID();
+  const header = {id, backorderOfId, branchId, warehouseId, supplierName, otherCharges: '0.00'};
+  await writeDraft(tx, context, {...header, lines});
+  return id;
 }
 
 export function receivePurchase(
@@ -62,12 +57,11 @@ export function receivePurchase(
         {...line, qty: input.qty, unitCost: input.unitCost ?? line.unitCost},
       ]),
     );
-    const arrivedLines = purchase.lines
-      .map(line => checkedLines.get(line.id) ?? line)
-      .filter(line => line.qty > 0);
+    const lines = purchase.lines.map(line => checkedLines.get(line.id) ?? line);
+    const arrivedLines = lines.filter(line => line.qty > 0);
     const total = calculateCheckedTotal(arrivedLines, purchase.otherCharges);
 
-    const variantIds = purchase.lines.map(line => line.variantId);
+    const variantIds = lines.map(line => line.variantId);
     const stockKeys = arrivedLines.map(({variantId}) => ({variantId, warehouseId}));
     const [variants] = await Promise.all([
       lockVariants(tx, member, variantIds, 'no key update'),
@@ -80,26 +74,31 @@ export function receivePurchase(
     }
 
     await updatePurchaseLines(tx, {lines: [...checkedLines.values()]});
-    await tx
-      .update(purchases)
-      .set({status: 'received', total, receivedAt: now, receivedBy: member.id})
-      .where(eq(purchases.id, id));
-    if (receipt.createBackorder) {
-      await createBackorder(tx, context, purchase, [...checkedLines.values()]);
-    }
+    const change = {status: 'received', total, receivedAt: now, receivedBy: member.id} as const;
+    await tx.update(purchases).set(change).where(eq(purchases.id, id));
+    const backorderId = receipt.createBackorder
+      ? await createBackorder(tx, context, purchase, lines)
+      : null;
     const costVariance = await applyCostLines(
       tx,
       context,
       {kind: 'purchase', purchaseId: id},
       arrivedLines,
     );
-    // Read before posting, which holds the branch counter that every sale waits for.
-    const receivedPurchase = await getPurchase(tx, member, id);
     await postPurchase(tx, context, purchase, {
       movedLines: arrivedLines,
       ledgerAmount: serializeAmount(toDecimal(total).neg()),
       costVariance,
     });
-    return receivedPurchase;
+    return {
+      ...purchase,
+      ...change,
+      lines,
+      backorderId,
+      warehouseName: purchase.warehouse.name,
+      receivedByName: member.displayName,
+      returns: [],
+      costCorrections: [],
+    };
   });
 }

@@ -5,7 +5,7 @@ import type {
   stockMoveQuerySchema,
   stockQuerySchema,
 } from '@plumtill/domain';
-import {and, eq, getTableColumns, gt, or, sql} from 'drizzle-orm';
+import {and, eq, getTableColumns, gt, inArray, or, sql} from 'drizzle-orm';
 import type {z} from 'zod';
 
 import type {MemberContext} from '../../context';
@@ -46,11 +46,18 @@ async function matchStockScope(
     await getWarehouse(db, member, warehouseId);
   }
   await assertBusinessRow(db, member, variants, 'variant', variantId);
-  return and(
-    await matchBranchScope(context, warehouses, branchId),
-    matchOptional(table.warehouseId, warehouseId),
-    matchOptional(table.variantId, variantId),
-  );
+  // As a join filter, the scope is estimated at one row for a new business, which misleads the plan.
+  const scopedWarehouses = await db
+    .select({id: warehouses.id})
+    .from(warehouses)
+    .where(
+      and(
+        await matchBranchScope(context, warehouses, branchId),
+        matchOptional(warehouses.id, warehouseId),
+      ),
+    );
+  const warehouseIds = scopedWarehouses.map(warehouse => warehouse.id);
+  return and(inArray(table.warehouseId, warehouseIds), matchOptional(table.variantId, variantId));
 }
 
 /** By product name. An empty level of an archived variant is listed only when asked for by id. */

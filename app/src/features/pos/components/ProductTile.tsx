@@ -4,10 +4,11 @@ import {Keyboard, StyleSheet, View} from 'react-native';
 
 import {CountBadge, Initials, SpringPressable, Stepper, Text} from '../../../components/ui';
 import {useBranchFormat} from '../../../hooks/useBranchFormat';
+import {useCategoryColor} from '../../../hooks/useCategoryColor';
 import type {CatalogProduct} from '../../../services/catalog/catalogTypes';
 import {useCatalog, useCatalogState} from '../../../services/catalog/hooks';
 import {omitFalsy} from '../../../utils/omitFalsy';
-import {createThemedStyles, getSeriesColor, RADIUS, SIZES, SPACING} from '../../../utils/theme';
+import {createThemedStyles, RADIUS, SIZES, SPACING} from '../../../utils/theme';
 import {useCartState, usePos} from '../posContext';
 import {describeAvailability} from '../wording';
 
@@ -24,9 +25,7 @@ export const ProductTile = memo(function ProductTile({product}: {product: Catalo
   const {formatAmount} = useBranchFormat();
   const catalog = useCatalog();
   const {addVariant, stepQty, openSheet} = usePos();
-  const colorIndex = useCatalogState(
-    state => state.categories.findIndex(({id}) => id === categoryId) + 1,
-  );
+  const color = useCategoryColor(categoryId);
   const availableQty = useCatalogState(() =>
     variants.reduce((sum, {variantId}) => sum + (catalog.getAvailableQty(variantId) ?? 0), 0),
   );
@@ -57,7 +56,7 @@ export const ProductTile = memo(function ProductTile({product}: {product: Catalo
         onPress={selectProduct}
         style={[styles.card, cartQty > 0 && styles.selectedCard]}>
         <View style={styles.summary}>
-          <Initials name={productName} color={getSeriesColor(colorIndex)} />
+          <Initials name={productName} color={color} />
           <View style={styles.fill}>
             <Text weight="bold" align="right" isTabular>
               {price}

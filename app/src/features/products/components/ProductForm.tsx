@@ -73,8 +73,8 @@ export function ProductForm({product, initialBarcode}: ProductFormProps) {
               />
             )}
             <ProductDetailFields control={form.control} product={product} />
-            {singleRow && <SingleVariantFields form={form} row={singleRow} />}
             <AttributeList form={form} />
+            {singleRow && <SingleVariantFields form={form} row={singleRow} />}
             {hasGrid && (
               <VariantGridHeader
                 form={form}

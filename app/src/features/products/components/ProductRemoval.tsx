@@ -17,6 +17,7 @@ export function ProductRemoval({product, onSuccess}: {product: Product; onSucces
         archiveMessage="It leaves the till and can't be purchased. Its stock and sales are kept, and you can restore it."
         setArchived={archived => api.updateProduct(product.id, {archived}).then(refreshCatalog)}
         deleteRecord={() => api.deleteProduct(product.id).then(refreshCatalog)}
+        isDeletable={product.trackStock}
         onSuccess={onSuccess}
       />
     </View>

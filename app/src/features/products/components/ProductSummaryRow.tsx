@@ -2,7 +2,8 @@ import type {ProductSummary} from '@plumtill/domain';
 import {useNavigation} from '@react-navigation/native';
 
 import {ARCHIVED_STATUS} from '../../../components/common/RemovalActions';
-import {ListCard, ListRow} from '../../../components/ui';
+import {Initials, ListCard, ListRow} from '../../../components/ui';
+import {useCategoryColor} from '../../../hooks/useCategoryColor';
 import {formatAmount, formatCount} from '../../../utils/formatNumber';
 import {useHomeCurrency} from '../../../hooks/useHomeCurrency';
 
@@ -14,6 +15,7 @@ interface ProductSummaryRowProps {
 export function ProductSummaryRow({product, categoryName}: ProductSummaryRowProps) {
   const navigation = useNavigation();
   const homeCurrency = useHomeCurrency();
+  const color = useCategoryColor(product.categoryId);
   const {minPrice, maxPrice, variantCount, archived} = product;
   const currency = product.currency ?? homeCurrency;
   const details = [
@@ -23,8 +25,8 @@ export function ProductSummaryRow({product, categoryName}: ProductSummaryRowProp
   return (
     <ListCard>
       <ListRow
-        icon="sell"
-        tone={archived ? 'neutral' : 'brand'}
+        leading={<Initials name={product.name} color={color} />}
+        trailing={false}
         title={product.name}
         subtitle={details.filter(Boolean).join(' · ')}
         status={archived ? ARCHIVED_STATUS : undefined}

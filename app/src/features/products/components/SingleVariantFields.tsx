@@ -1,6 +1,6 @@
 import {followsBaseCost, followsBasePrice} from '@plumtill/domain';
 
-import {Columns, TextField} from '../../../components/ui';
+import {Columns, Divider, SwitchRow, TextField} from '../../../components/ui';
 import type {ProductFormModel} from '../useProductForm';
 import {VARIANT_FIELDS, type VariantField} from '../variantFields';
 import type {VariantRow} from '../variantRows';
@@ -28,6 +28,14 @@ export function SingleVariantFields({form, row}: {form: ProductFormModel; row: V
 
   return (
     <>
+      <Divider />
+      {(row.isArchived || 'archived' in edit) && (
+        <SwitchRow
+          label="On sale"
+          value={!values.archived}
+          onChange={isOnSale => form.editRows([row], {archived: !isOnSale})}
+        />
+      )}
       {hasOwnPrice && (
         <TextField
           {...bindField('price')}

@@ -47,7 +47,7 @@ export function VariantGridRow({
     <View>
       <View style={styles.row}>
         <View style={[styles.cell, styles.label]}>
-          <Text variant="strong" color={values.archived ? 'textSecondary' : 'text'}>
+          <Text variant="label" color={values.archived ? 'textSecondary' : 'text'}>
             {row.label}
           </Text>
           {caption && (
@@ -73,7 +73,8 @@ export function VariantGridRow({
           submitBehavior="submit"
           onChangeText={text => form.setText([row], column, text)}
           onSubmitEditing={onSubmitEditing}
-          style={styles.input}
+          style={kind === 'code' ? styles.codeField : styles.numberField}
+          inputStyle={kind === 'code' && styles.codeInput}
         />
       </View>
       {otherInvalidField && (
@@ -89,5 +90,7 @@ const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md},
   cell: {minHeight: SIZES.control, justifyContent: 'center'},
   label: {flex: 1},
-  input: {width: '62%'},
+  numberField: {width: '56%'},
+  codeField: {width: '64%'},
+  codeInput: {paddingRight: 0, fontSize: 14},
 });
