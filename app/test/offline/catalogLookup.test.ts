@@ -94,3 +94,11 @@ it('returns the whole of a product that spans chunks', async () => {
 
   expect(device.catalog.getProduct(productId).variants.map(({attrs}) => attrs.S)).toEqual(values);
 });
+
+it('is not ready after only a lookup, because a cart would lose its other lines', async () => {
+  const {fake, catalog} = await createTestDevice();
+  fake.addProduct({name: 'Belt', price: '20.00', barcode: 'BELT1'});
+
+  expect(await catalog.lookUpCode('BELT1')).toMatchObject({productName: 'Belt'});
+  expect(catalog.store.getState().status).toBe('loading');
+});

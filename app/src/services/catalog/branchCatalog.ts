@@ -90,7 +90,7 @@ export function createBranchCatalog(options: BranchCatalogOptions) {
         newerItems.forEach((item, variantId) => itemsById.set(variantId, item));
         const items = [...itemsById.values()].filter(item => item !== undefined);
         await replaceItems(items, resolveQty, selectUsedCategories(categories, items));
-        local.store.setState({refreshedAt: options.getTime().getTime()});
+        local.store.setState({status: 'ready', refreshedAt: options.getTime().getTime()});
       },
     );
     if (local.store.getState().status === 'loading') {

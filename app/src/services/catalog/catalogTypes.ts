@@ -20,7 +20,7 @@ export interface CatalogProductQuery {
 }
 
 export interface CatalogState {
-  /** unavailable: nothing is stored, and the fetch failed. */
+  /** ready: the catalog is whole. unavailable: nothing is stored, and the fetch failed. */
   status: 'loading' | 'ready' | 'unavailable';
   /** The categories that have products, directly or in a subcategory, ordered by name. */
   categories: CatalogCategory[];

@@ -9,6 +9,8 @@ import type {CatalogProductQuery, CatalogState} from './catalogTypes';
 
 /** Lets the screen finish its first render before indexing competes with it. */
 const INDEXING_DELAY_MS = 300;
+/** A till can keep the focus all day. */
+const STALENESS_CHECK_INTERVAL_MS = 60_000;
 
 /** The active branch's catalog. The object is stable, and its changes cause no render. */
 export function useCatalog(): BranchCatalog {
@@ -48,7 +50,7 @@ export function useAvailableQty(variantId: string): number | null {
   return useStore(catalog.store, () => catalog.getAvailableQty(variantId));
 }
 
-/** On focus, refreshes a stale catalog and builds its search index, one chunk per timer tick. */
+/** While focused, refreshes a stale catalog and builds its search index, one chunk per timer tick. */
 export function useCatalogRefreshOnFocus(): void {
   const catalog = useCatalog();
   useFocusEffect(
@@ -59,6 +61,10 @@ export function useCatalogRefreshOnFocus(): void {
         timer = setTimeout(() => catalog.indexNextChunk() && scheduleIndexing(0), delayMs);
       }
       void catalog.refreshIfStale();
+      const interval = setInterval(
+        () => void catalog.refreshIfStale(),
+        STALENESS_CHECK_INTERVAL_MS,
+      );
       scheduleIndexing(INDEXING_DELAY_MS);
       const unsubscribe = catalog.store.subscribe((state, previousState) => {
         if (state.contentRevision !== previousState.contentRevision) {
@@ -67,6 +73,7 @@ export function useCatalogRefreshOnFocus(): void {
       });
       return () => {
         unsubscribe();
+        clearInterval(interval);
         clearTimeout(timer);
       };
     }, [catalog]),

@@ -58,7 +58,6 @@ export function createLocalCatalog(options: LocalCatalogOptions) {
       const categories = replaceEqualDeep(state.categories, nextCategories);
       const hasSameContent = hasSameChunks && categories === state.categories;
       return {
-        status: 'ready',
         categories,
         variantCount: index.variantCount,
         contentRevision: state.contentRevision + (hasSameContent ? 0 : 1),
@@ -84,11 +83,11 @@ export function createLocalCatalog(options: LocalCatalogOptions) {
     ]);
     if (stored) {
       availableQtys = stored.availableQtys;
-      store.setState({refreshedAt: stored.refreshedAt});
       publishContent(stored.chunks, stored.categories);
       const deductedSaleIds = new Set(stored.deductedSaleIds);
       const laterSales = options.listQueuedSales().filter(({id}) => !deductedSaleIds.has(id));
       changeStock(laterSales, -1);
+      store.setState({status: 'ready', refreshedAt: stored.refreshedAt});
     }
   });
 
