@@ -7,7 +7,7 @@ import {IconButton, type IconButtonProps} from './IconButton';
 
 export type HeaderAction = Pick<
   IconButtonProps,
-  'icon' | 'label' | 'onPress' | 'badgeCount' | 'disabled'
+  'icon' | 'label' | 'caption' | 'onPress' | 'badgeCount' | 'disabled'
 >;
 
 interface HeaderBarProps {

@@ -4,11 +4,14 @@ import {type ColorName, RADIUS, SIZES} from '../../utils/theme';
 import {CountBadge} from './CountBadge';
 import {Icon, type IconName} from './Icon';
 import {SpringPressable} from './SpringPressable';
+import {Text} from './Text';
 
 export interface IconButtonProps {
   icon: IconName;
   /** The accessible name. */
   label: string;
+  /** One short word under an icon that does not explain itself. */
+  caption?: string;
   onPress: () => void;
   color?: ColorName;
   iconSize?: number;
@@ -21,6 +24,7 @@ export interface IconButtonProps {
 export function IconButton({
   icon,
   label,
+  caption,
   color = 'primary',
   iconSize,
   badgeCount,
@@ -33,6 +37,11 @@ export function IconButton({
       {...props}
       style={[styles.button, props.disabled && styles.disabled, style]}>
       <Icon name={icon} size={iconSize} color={color} />
+      {Boolean(caption) && (
+        <Text variant="caption" weight="semiBold" color={color} maxFontSizeMultiplier={1.15}>
+          {caption}
+        </Text>
+      )}
       <CountBadge count={badgeCount} style={styles.badge} />
     </SpringPressable>
   );

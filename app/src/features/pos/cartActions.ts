@@ -12,10 +12,10 @@ import {replaceEqualDeep} from '@tanstack/react-query';
 
 import type {BranchCatalog} from '../../services/catalog/branchCatalog';
 import type {CatalogVariant} from '../../services/catalog/catalogTypes';
-import type {CartStore} from '../../store/cartStore';
+import type {CartStore, HeldCart} from '../../store/cartStore';
 import {showToast} from '../../store/overlayStore';
 import {formatQty} from '../../utils/formatNumber';
-import {checkStock} from './stockCheck';
+import {checkStock, refreshLines} from './catalogChecks';
 
 const MAX_SHOWN_CODE_LENGTH = 40;
 
@@ -58,11 +58,12 @@ export function createCartActions(cartStore: CartStore, catalog: BranchCatalog) 
 
   /** Resolves to the reason for a refusal. A qty of 0 removes the line. */
   function setQty(variantId: string, qty: number): Promise<string | undefined> {
-    return enqueueChange(async ({cart}) => {
+    return enqueueChange(async ({cart, step}) => {
       const line = findCartLine(cart, variantId);
       const refusal = line && qty > line.qty ? await checkQty(line, qty) : undefined;
       if (!refusal) {
-        setCart(updateCartLine(cart, variantId, {qty}));
+        // Charge runs again, because a lower qty can turn an amount off into a large discount.
+        setCart(updateCartLine(cart, variantId, {qty}), step === 'payment' ? {step: 'cart'} : {});
       }
       return refusal;
     });
@@ -85,7 +86,13 @@ export function createCartActions(cartStore: CartStore, catalog: BranchCatalog) 
     });
   }
 
+  function resumeCart(heldCart: HeldCart): Promise<void> {
+    void refreshLines(catalog, heldCart.cart.lines);
+    return cartStore.resumeCart(heldCart);
+  }
+
   return {
+    resumeCart,
     setQty,
     stepQty,
     applyTerms,

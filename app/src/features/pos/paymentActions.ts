@@ -13,7 +13,7 @@ import type {SubmitResult} from '../../services/saleQueue/saleQueue';
 import type {CartState, CartStore} from '../../store/cartStore';
 import {hideToast, showErrorToast, showToast} from '../../store/overlayStore';
 import {confirmLargeDiscounts} from './discountActions';
-import {checkStock} from './stockCheck';
+import {checkStock, refreshLines} from './catalogChecks';
 
 export function createPaymentActions(
   cartStore: CartStore,
@@ -21,10 +21,6 @@ export function createPaymentActions(
   submitSale: (draft: Omit<SaleDraft, 'shiftId'>) => Promise<SubmitResult>,
 ) {
   const {store, setCart, enqueueChange} = cartStore;
-
-  function refreshLines(cart: Cart): Promise<void> {
-    return catalog.refreshVariants(cart.lines.map(line => line.variantId));
-  }
 
   function startPayment(): Promise<void> {
     const {changes: shownChanges} = store.getState();
@@ -39,7 +35,7 @@ export function createPaymentActions(
           changes: changes.filter(change => !shownChanges.includes(change)),
         });
         // Not awaited: a changed price arrives while the customer is still reaching for the money.
-        void refreshLines(cart);
+        void refreshLines(catalog, cart.lines);
       }
     });
   }
@@ -49,7 +45,7 @@ export function createPaymentActions(
       setCart({...cart, saleId: randomUUID()}, {step: 'cart'});
       return showToast('Part of this cart was already sold. Check Sales first.', 'danger');
     }
-    await refreshLines(cart);
+    await refreshLines(catalog, cart.lines);
     showErrorToast(error);
     if (error.body.code === 'insufficient_stock') {
       store.setState({step: 'cart'});

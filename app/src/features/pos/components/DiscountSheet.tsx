@@ -82,10 +82,12 @@ export function DiscountSheet({line}: {line?: CartLine}) {
         placeholder={`${placeholder}${suffix}`}
         error={error}
       />
-      <ValueRow
-        label="After discount"
-        value={formatAmount(amount.minus(calculateDiscount(amount, discount)))}
-      />
+      {!error && (
+        <ValueRow
+          label="After discount"
+          value={formatAmount(amount.minus(calculateDiscount(amount, discount)))}
+        />
+      )}
       <Keypad
         value={text}
         onChange={nextText => setEntry({kind, text: nextText})}

@@ -12,7 +12,12 @@ import {useCartState, usePos, useViewState} from '../posContext';
 export function EntryBar({isHidden}: {isHidden: boolean}) {
   const {addScannedCode, setSearch} = usePos();
   const saleId = useCartState(state => state.cart.saleId);
-  useEffect(() => setSearch(''), [setSearch, saleId]);
+  const isBrowsing = useCartState(state => state.step === 'products');
+  useEffect(() => {
+    if (isBrowsing) {
+      return () => setSearch('');
+    }
+  }, [setSearch, isBrowsing, saleId]);
   return (
     <View style={!isHidden && styles.bar}>
       {!isHidden && <ProductSearchField />}
@@ -32,6 +37,11 @@ function ProductSearchField() {
   const {addScannedCode, setSearch, showStep} = usePos();
   const search = useViewState(state => state.search);
   const [scanReader] = useState(createScanReader);
+
+  function startSearch(): void {
+    setSearch('');
+    showStep('products');
+  }
 
   function changeText(text: string): void {
     scanReader.trackChange(text);
@@ -54,10 +64,9 @@ function ProductSearchField() {
       label="Search products"
       placeholder="Search"
       value={search}
-      selectTextOnFocus
       submitBehavior="submit"
       blurOnSubmit={false}
-      onFocus={() => showStep('products')}
+      onFocus={startSearch}
       onChangeText={changeText}
       onSubmitEditing={event => submitText(event.nativeEvent.text)}
       style={styles.search}

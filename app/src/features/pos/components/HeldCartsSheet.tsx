@@ -1,7 +1,8 @@
 import {PREVIEW_LINE_COUNT, priceCart} from '@plumtill/domain';
+import {StyleSheet, View} from 'react-native';
 
 import {DocumentCard} from '../../../components/common/DocumentCard';
-import {Button, Columns, requestConfirmation, type Status} from '../../../components/ui';
+import {IconButton, requestConfirmation, type Status} from '../../../components/ui';
 import {useBranchFormat} from '../../../hooks/useBranchFormat';
 import type {HeldCart} from '../../../store/cartStore';
 import {useCartState, usePos} from '../posContext';
@@ -16,7 +17,7 @@ export function HeldCartsSheet() {
   return (
     <PosSheet
       title="Held carts"
-      subtitle={hasLines ? 'Resuming one holds the current cart.' : undefined}
+      subtitle={hasLines ? 'Tap one to swap it with the current cart.' : 'Tap one to resume it.'}
       onClose={closeSheet}>
       {heldCarts.map(heldCart => (
         <HeldCartCard key={heldCart.cart.saleId} heldCart={heldCart} />
@@ -27,19 +28,21 @@ export function HeldCartsSheet() {
 
 function HeldCartCard({heldCart}: {heldCart: HeldCart}) {
   const {cart, heldAt} = heldCart;
-  const {cartStore, closeSheet} = usePos();
+  const {cartStore, resumeCart, closeSheet} = usePos();
   const {formatAmount, formatRelativeDateTime} = useBranchFormat();
   const isLast = useCartState(state => state.heldCarts.length === 1);
+  const isExchange = cart.credits.length > 0;
   const label = cart.label || 'Cart';
 
-  async function resumeCart(): Promise<void> {
-    await cartStore.resumeCart(heldCart);
+  async function selectCart(): Promise<void> {
+    await resumeCart(heldCart);
     closeSheet();
   }
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: 'Delete this held cart?',
+      message: cart.label,
       confirmLabel: 'Delete cart',
       isDestructive: true,
     });
@@ -52,29 +55,32 @@ function HeldCartCard({heldCart}: {heldCart: HeldCart}) {
   }
 
   return (
-    <DocumentCard
-      label="Held"
-      title={label}
-      status={cart.credits.length > 0 ? EXCHANGE_STATUS : undefined}
-      preview={{
-        lineCount: cart.lines.length,
-        previewLines: cart.lines.slice(0, PREVIEW_LINE_COUNT),
-      }}
-      caption={formatRelativeDateTime(heldAt)}
-      amount={formatAmount(priceCart(cart).amountDue)}>
-      <Columns>
-        {/* An exchange owes the customer money, so it must be resumed and settled. */}
-        {cart.credits.length === 0 && (
-          <Button
-            label="Delete"
-            aria-label={`Delete ${label}`}
-            variant="danger"
-            isCompact
-            onPress={confirmDeletion}
-          />
-        )}
-        <Button label="Resume" aria-label={`Resume ${label}`} isCompact onPress={resumeCart} />
-      </Columns>
-    </DocumentCard>
+    <View>
+      <DocumentCard
+        label="Held"
+        title={label}
+        status={isExchange ? EXCHANGE_STATUS : undefined}
+        preview={{
+          lineCount: cart.lines.length,
+          previewLines: cart.lines.slice(0, PREVIEW_LINE_COUNT),
+        }}
+        caption={formatRelativeDateTime(heldAt)}
+        amount={formatAmount(priceCart(cart).amountDue)}
+        onPress={selectCart}
+      />
+      {/* An exchange holds the customer's refund, so it must be resumed and settled. */}
+      {!isExchange && (
+        <IconButton
+          icon="delete-outline"
+          iconSize={22}
+          color="textSecondary"
+          label={`Delete ${label}`}
+          onPress={confirmDeletion}
+          style={styles.deleteButton}
+        />
+      )}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({deleteButton: {position: 'absolute', top: 0, right: 0}});

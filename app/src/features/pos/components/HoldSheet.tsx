@@ -1,6 +1,6 @@
 import {useState} from 'react';
 
-import {Button, showToast, TextField} from '../../../components/ui';
+import {Button, TextField} from '../../../components/ui';
 import {usePos} from '../posContext';
 import {PosSheet} from './PosSheet';
 
@@ -13,7 +13,6 @@ export function HoldSheet() {
   async function holdCart(): Promise<void> {
     await cartStore.holdCart(label.trim());
     closeSheet();
-    showToast('Cart held');
   }
 
   return (

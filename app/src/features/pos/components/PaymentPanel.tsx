@@ -2,7 +2,7 @@ import {countCartItems, type Payment, suggestCashAmounts} from '@plumtill/domain
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {Button, Columns} from '../../../components/ui';
+import {Button, Columns, Text} from '../../../components/ui';
 import {useBranchFormat} from '../../../hooks/useBranchFormat';
 import {formatCount} from '../../../utils/formatNumber';
 import {omitFalsy} from '../../../utils/omitFalsy';
@@ -103,10 +103,16 @@ function TenderButtons() {
     const label = cart.credits.length > 0 ? 'Complete exchange' : 'Complete sale';
     return <Button {...getButtonProps(label, {})} icon="check" style={styles.mainButton} />;
   }
+  const suggestions = suggestCashAmounts(amountDue);
   return (
     <>
-      <View role="group" aria-label="Cash given" style={styles.suggestions}>
-        {suggestCashAmounts(amountDue).map(paidCash => (
+      {suggestions.length > 0 && (
+        <Text variant="overline" color="textSecondary" style={styles.suggestionsLabel}>
+          Cash given
+        </Text>
+      )}
+      <View style={styles.suggestions}>
+        {suggestions.map(paidCash => (
           <Button
             key={paidCash}
             {...getButtonProps(formatAmount(paidCash), {paidCash})}
@@ -134,6 +140,7 @@ function TenderButtons() {
 
 const styles = StyleSheet.create({
   amountDue: {flexGrow: 1, justifyContent: 'center'},
+  suggestionsLabel: {marginBottom: -SPACING.xs},
   suggestions: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md},
   suggestion: {flexGrow: 1, flexBasis: '40%'},
   mainButton: {minHeight: 68},

@@ -23,13 +23,14 @@ function useRepricing(): void {
   const {taxRatePct} = useActiveBranch();
   const canDiscount = usePermission('discount');
   const saleId = useCartState(state => state.cart.saleId);
-  const isCatalogReady = useCatalogState(state => state.status === 'ready');
+  // Before its first whole refresh, the catalog lacks variants that are still on sale.
+  const isCatalogComplete = useCatalogState(state => state.refreshedAt > 0);
   const contentRevision = useCatalogState(state => state.contentRevision);
   useEffect(() => {
-    if (isCatalogReady) {
+    if (isCatalogComplete) {
       void applyTerms({taxRatePct, canDiscount});
     }
-  }, [applyTerms, taxRatePct, canDiscount, saleId, isCatalogReady, contentRevision]);
+  }, [applyTerms, taxRatePct, canDiscount, saleId, isCatalogComplete, contentRevision]);
 }
 
 /** Returns the header's back button for a step that has one, and binds Android's button to it. */
@@ -74,6 +75,7 @@ export function Till({shiftId}: {shiftId: string}) {
         backAction ?? {
           icon: 'account-balance-wallet',
           label: 'My shift',
+          caption: 'Shift',
           onPress: () => navigation.navigate('ShiftDetail', {shiftId}),
         }
       }
@@ -82,6 +84,7 @@ export function Till({shiftId}: {shiftId: string}) {
           heldCartCount > 0 && {
             icon: 'pause-circle-outline',
             label: 'Held carts',
+            caption: 'Held',
             badgeCount: heldCartCount,
             onPress: () => openSheet({name: 'heldCarts'}),
           },
@@ -89,6 +92,7 @@ export function Till({shiftId}: {shiftId: string}) {
           canRefund && {
             icon: 'assignment-return',
             label: 'Return or exchange',
+            caption: 'Return',
             onPress: () => navigation.navigate('SaleSearch', {purpose: 'return'}),
           },
       ]}
