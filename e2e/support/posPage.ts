@@ -52,3 +52,14 @@ export async function payCart(page: Page, method = 'Exact cash') {
   await getButton(page, method).click();
   await expect(page.getByTestId('receipt')).toBeVisible();
 }
+
+/** Returns how many taps the page received during performActions. */
+export async function countTaps(page: Page, performActions: () => Promise<unknown>) {
+  const counter = await page.evaluateHandle(() => {
+    const taps = {count: 0};
+    addEventListener('pointerdown', () => taps.count++, {capture: true});
+    return taps;
+  });
+  await performActions();
+  return counter.evaluate(taps => taps.count);
+}
