@@ -461,6 +461,8 @@ CREATE TABLE "stock_levels" (
 	"business_id" uuid NOT NULL,
 	"qty" integer DEFAULT 0 NOT NULL,
 	"reserved_qty" integer DEFAULT 0 NOT NULL,
+	"low_stock_level" integer NOT NULL,
+	"is_low" boolean GENERATED ALWAYS AS (qty - reserved_qty <= low_stock_level) STORED,
 	CONSTRAINT "stock_levels_variant_id_warehouse_id_pk" PRIMARY KEY("variant_id","warehouse_id"),
 	CONSTRAINT "stock_levels_qty_check" CHECK (qty >= 0 and reserved_qty >= 0)
 );
@@ -617,6 +619,7 @@ CREATE INDEX "shifts_business_index" ON "shifts" USING btree ("business_id","seq
 CREATE INDEX "shifts_branch_index" ON "shifts" USING btree ("branch_id","sequence");--> statement-breakpoint
 CREATE INDEX "shifts_member_index" ON "shifts" USING btree ("member_id","sequence");--> statement-breakpoint
 CREATE INDEX "stock_levels_warehouse_index" ON "stock_levels" USING btree ("warehouse_id","variant_id");--> statement-breakpoint
+CREATE INDEX "stock_levels_low_index" ON "stock_levels" USING btree ("warehouse_id") WHERE is_low;--> statement-breakpoint
 CREATE INDEX "stock_moves_business_index" ON "stock_moves" USING btree ("business_id","sequence");--> statement-breakpoint
 CREATE INDEX "stock_moves_warehouse_index" ON "stock_moves" USING btree ("warehouse_id","sequence");--> statement-breakpoint
 CREATE INDEX "stock_moves_variant_index" ON "stock_moves" USING btree ("variant_id","sequence");--> statement-breakpoint

@@ -18,7 +18,7 @@ const BEGIN_STATEMENT = `begin;
 
 const transactionsByClient = new WeakMap<PoolClient, Transaction>();
 
-function ignoreConnectionError(): void {
+export function ignoreConnectionError(): void {
   // The statements on a lost connection reject, and the pool discards it. An 'error' event
   // without a listener would also terminate the process.
 }
@@ -28,12 +28,15 @@ export function openDatabase(databaseUrl: string, maxConnectionCount = 10): Data
     connectionString: databaseUrl,
     max: maxConnectionCount,
     connectionTimeoutMillis: 10_000,
+    // Ends the wait for a database host that has stopped answering without closing the connection.
+    query_timeout: 30_000,
     idleTimeoutMillis: 600_000,
     idle_in_transaction_session_timeout: 60_000,
     keepAlive: true,
     pipeline: true,
     application_name: 'plumtill',
-    options: '-c jit=off -c TimeZone=UTC',
+    // The defaults of jit and random_page_cost suit long queries and spinning disks.
+    options: '-c jit=off -c random_page_cost=1.1 -c TimeZone=UTC',
   });
   pool.on('error', ignoreConnectionError);
   pool.on('connect', client => client.on('error', ignoreConnectionError));

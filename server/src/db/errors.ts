@@ -12,7 +12,7 @@ export const SQL_STATES = {
 const UNAVAILABLE_SQL_STATE = /^(08|28|40|53|57|25006|25P03|3D000|55000)/;
 // pg gives these errors no code.
 const CONNECTION_ERROR_MESSAGE =
-  /^Connection terminated|is not queryable$|^timeout exceeded when trying to connect/;
+  /^Connection terminated|^Query read timeout|is not queryable$|^timeout exceeded when trying to connect/;
 
 /** Drizzle's wrapper lists the statement's parameters, so only its cause may reach a log. */
 export function unwrapQueryError(error: unknown): unknown {

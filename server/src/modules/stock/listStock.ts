@@ -25,8 +25,7 @@ const isActiveLevel = sql`(${products.trackStock}
   and not ${products.archived} and not ${variants.archived} and not ${warehouses.archived})`;
 
 /** For a query that joins stockLevels, variants, products and warehouses. */
-export const isLowStock = sql<boolean>`(${isActiveLevel}
-  and ${stockLevels.qty} - ${stockLevels.reservedQty} <= ${variants.lowStockLevel})`;
+export const isLowStock = sql<boolean>`(${isActiveLevel} and ${stockLevels.isLow})`;
 
 const levelKeyset = defineKeyset('asc', {
   sortName: products.sortName,
@@ -73,7 +72,6 @@ export async function listStockLevels(
       ...VARIANT_REFERENCE_COLUMNS,
       sortName: products.sortName,
       position: variants.position,
-      lowStockLevel: variants.lowStockLevel,
       lowStock: isLowStock,
       branchId: warehouses.branchId,
       warehouseName: warehouses.name,

@@ -31,8 +31,9 @@ const KEY_COLUMNS = {variantId: stockLevels.variantId, warehouseId: stockLevels.
 
 const insertMissingLevels = prepareSql<{businessId: string; keys: readonly StockKey[]}>(
   params => sql`
-    insert into stock_levels (business_id, variant_id, warehouse_id)
-    select ${params.businessId}::uuid, variant_id, warehouse_id
+    insert into stock_levels (business_id, variant_id, warehouse_id, low_stock_level)
+    select ${params.businessId}::uuid, variant_id, warehouse_id,
+      (select low_stock_level from variants where id = variant_id)
     from ${unnestRows('input', params.keys, KEY_COLUMNS).source}
     order by variant_id, warehouse_id
     on conflict do nothing`,

@@ -1,6 +1,7 @@
 import {STOCK_MOVE_KINDS, type StockAdjustment} from '@plumtill/domain';
 import {sql} from 'drizzle-orm';
 import {
+  boolean,
   check,
   index,
   integer,
@@ -32,10 +33,16 @@ export const stockLevels = pgTable(
     businessId: uuid().notNull(),
     qty: integer().notNull().default(0),
     reservedQty: integer().notNull().default(0),
+    /** A copy of the variant's, kept equal by a trigger, so that low stock can be indexed. */
+    lowStockLevel: integer().notNull(),
+    isLow: boolean().generatedAlwaysAs(sql`qty - reserved_qty <= low_stock_level`),
   },
   table => [
     primaryKey({columns: [table.variantId, table.warehouseId]}),
     index('stock_levels_warehouse_index').on(table.warehouseId, table.variantId),
+    index('stock_levels_low_index')
+      .on(table.warehouseId)
+      .where(sql`is_low`),
     check('stock_levels_qty_check', sql`qty >= 0 and reserved_qty >= 0`),
   ],
 );
