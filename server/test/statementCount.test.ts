@@ -17,6 +17,7 @@ async function countStatements(sendRequest) {
 it.each([1, 40])('sends a fixed number of statements for %i lines or sales', async itemCount => {
   const pos = await createPosFixture(testServer, {
     qty: 0,
+    variants: [],
     attributes: [{name: 'Size', values: Array.from({length: itemCount}, (_, index) => `${index}`)}],
   });
   const {variants} = await pos.owner.get(`/products/${pos.variant.productId}`);
