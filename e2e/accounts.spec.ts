@@ -13,12 +13,12 @@ test('an owner signs in, picks a branch, switches it and signs out', async ({pag
 
   await signIn(page, email.toUpperCase());
   await page.getByRole('button', {name: 'Riverside EUR'}).click();
-  await expect(getButton(page, 'Sales today: €0.00')).toBeVisible();
+  await expect(page.getByRole('button', {name: 'Sales today: €0.00'})).toBeVisible();
   await page.getByRole('button', {name: 'Riverside No open shift'}).click();
   await page.getByRole('button', {name: 'High Street GBP'}).click();
   await expect(page).toHaveURL('/');
   await page.reload();
-  await expect(getButton(page, 'Sales today: £0.00')).toBeVisible();
+  await expect(page.getByRole('button', {name: 'Sales today: £0.00'})).toBeVisible();
 
   const token = await page.evaluate(() => localStorage.sessionToken);
   await signOut(page);
@@ -52,7 +52,7 @@ test('a cashier joins by a pasted link, sees only permitted screens, and is sign
   });
   await getButton(page, 'Accept invite').click();
 
-  await expect(getButton(page, 'Your sales today: £0.00')).toBeVisible();
+  await expect(page.getByRole('button', {name: 'Your sales today: £0.00'})).toBeVisible();
   await expect(page.getByRole('tab')).toHaveText([/Home/, /Sales/, /Sell/, /More/]);
   await expect(page.getByRole('button', {name: /Reports|Finance|Branches|Users/})).toHaveCount(0);
   await page.goto('/branches');

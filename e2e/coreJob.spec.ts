@@ -20,6 +20,7 @@ test('a new shop goes from sign-up to a closed shift', async ({page, backend}) =
   const ownerEmail = generateEmail();
   const cashierEmail = generateEmail();
   const checklist = getGroup(page, 'Set up your shop');
+  const stockPrompt = page.getByRole('heading', {name: 'Add your stock'});
   const openChecklistStep = name => checklist.getByRole('button', {name}).click();
 
   await test.step('signing up makes an owner with five open steps', async () => {
@@ -58,6 +59,7 @@ test('a new shop goes from sign-up to a closed shift', async ({page, backend}) =
     await getButton(page, 'Send invite').click();
     await expect(page.getByRole('heading', {name: 'Hello, Olivia Owner'})).toBeVisible();
     await expect(checklist).toBeHidden();
+    await expect(stockPrompt).toBeVisible();
   });
 
   await test.step('two sizes and two colours make four variants', async () => {
@@ -82,6 +84,7 @@ test('a new shop goes from sign-up to a closed shift', async ({page, backend}) =
       await getButton(page, 'Back').click();
       await expectStockQty(page, 'M, Blue', qty);
     }
+    await expect(stockPrompt).toBeHidden();
   });
 
   await test.step('a cashier must open a shift before selling', async () => {
@@ -129,7 +132,7 @@ test('a new shop goes from sign-up to a closed shift', async ({page, backend}) =
   await test.step('the owner sees the stock fall by 2 and a cash difference of −5.00', async () => {
     await signOut(page);
     await signIn(page, ownerEmail);
-    await expect(getButton(page, 'Sales today: £110.00')).toBeVisible();
+    await expect(page.getByRole('button', {name: 'Sales today: £110.00'})).toBeVisible();
     await expectStockQty(page, 'S, Red', 1);
     await getButton(page, 'Finance').click();
     await expect(getButton(page, /^Cash difference/)).toContainText('−£5.00');

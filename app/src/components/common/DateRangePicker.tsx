@@ -74,7 +74,7 @@ export function DateRangePicker({value, onChange, onClear, branchId}: DateRangeP
             <Chip
               role="radio"
               label={ALL_DATES_LABEL}
-              isSelected={!value}
+              isSelected={!draftRange && !value}
               onPress={() => applyRange(null)}
             />
           )}

@@ -30,13 +30,15 @@ export function FigureCard({
   isLarge,
   onPress,
 }: FigureCardProps) {
+  // A button's name replaces its content for a screen reader, so it must include the caption.
+  const accessibleName = `${label}: ${value}${onPress && caption ? `, ${caption}` : ''}`;
   return (
-    <Card aria-label={`${label}: ${value}`} onPress={onPress} style={styles.card}>
+    <Card aria-label={accessibleName} onPress={onPress} style={styles.card}>
       <View style={styles.header}>
         <Text variant="detail" color="textSecondary" style={styles.label}>
           {label}
         </Text>
-        {icon && <IconBadge icon={icon} tone={tone} size={28} />}
+        {icon && <IconBadge icon={icon} tone={tone} size={isLarge ? 28 : 24} />}
       </View>
       <FittedFigure value={value} color={valueColor} maxFontSize={isLarge ? 36 : 24} />
       {Boolean(caption) && (
@@ -50,6 +52,6 @@ export function FigureCard({
 
 const styles = StyleSheet.create({
   card: {gap: SPACING.xs},
-  header: {flexDirection: 'row', alignItems: 'center', gap: SPACING.xs},
+  header: {flexDirection: 'row', alignItems: 'center'},
   label: {flex: 1},
 });

@@ -1,8 +1,10 @@
 import {NoBranchState} from '../../../components/common/NoBranchState';
 import {Screen} from '../../../components/common/Screen';
 import {Spinner, Text} from '../../../components/ui';
+import {isOwner} from '../../../navigation/screenDefinition';
 import {refreshQueries} from '../../../services/queryClient';
 import {useMember, useOptionalBranch} from '../../../store/sessionStore';
+import {FirstStockCard} from '../components/FirstStockCard';
 import {ModuleTiles} from '../components/ModuleTiles';
 import {OnboardingChecklist} from '../components/OnboardingChecklist';
 import {TodayFigures} from '../components/TodayFigures';
@@ -20,6 +22,7 @@ export function TodayScreen() {
       {steps && <OnboardingChecklist steps={steps} onDismiss={dismiss} />}
       {branch && (
         <>
+          {isOwner(member) && <FirstStockCard branchId={branch.id} />}
           <TodayFigures branchId={branch.id} />
           <ModuleTiles />
         </>
