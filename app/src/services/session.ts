@@ -3,14 +3,11 @@ import {replaceEqualDeep} from '@tanstack/react-query';
 
 import {setIsOnline, useConnectionStore} from '../store/connectionStore';
 import {resolveConfirmation, showToast} from '../store/overlayStore';
-import {SIGNED_OUT_STATE, useSessionStore} from '../store/sessionStore';
+import {SIGNED_OUT_STATE, updateServerTimeOffset, useSessionStore} from '../store/sessionStore';
 import {describeErrorBody} from '../utils/errorMessages';
 import {type ApiClient, createApiClient} from './api/apiClient';
 import type {AppServices, TokenStore} from './appServices';
 import {queryClient, removeStoredQueries} from './queryClient';
-
-/** The Date header has a resolution of one second, and arrives after the network's latency. */
-const CLOCK_TOLERANCE_MS = 2000;
 
 /** An API client that sends the session's token and reports to the session and connection stores. */
 export function createSessionApiClient(apiUrl: string, tokenStore: TokenStore): ApiClient {
@@ -22,12 +19,7 @@ export function createSessionApiClient(apiUrl: string, tokenStore: TokenStore): 
       void clearSession(tokenStore);
     },
     onReachability: setIsOnline,
-    onServerTime: serverTime => {
-      const offsetMs = serverTime.getTime() - Date.now();
-      if (Math.abs(offsetMs - useSessionStore.getState().serverTimeOffsetMs) > CLOCK_TOLERANCE_MS) {
-        useSessionStore.setState({serverTimeOffsetMs: offsetMs});
-      }
-    },
+    onServerTime: updateServerTimeOffset,
   });
 }
 

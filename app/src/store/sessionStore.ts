@@ -11,6 +11,9 @@ import {persist} from 'zustand/middleware';
 
 import {createPersistStorage} from './persistStorage';
 
+/** The Date header is truncated to a second, and a server may cache it for another. */
+const DATE_HEADER_TOLERANCE_MS = 2000;
+
 export interface SessionState {
   /** Persisted by the TokenStore only. */
   token: string | null;
@@ -39,6 +42,21 @@ export const useSessionStore = create<SessionState>()(
 
 export function selectActiveBranch(state: SessionState): Branch | null {
   return state.branches.find(branch => branch.id === state.activeBranchId) ?? null;
+}
+
+/**
+ * The server read serverTime at some moment since sentAtMs. The offset changes only as far as that
+ * range requires, so a slow response, or one handled after the app was suspended, cannot skew it.
+ */
+export function updateServerTimeOffset(serverTime: Date, sentAtMs: number): void {
+  const {serverTimeOffsetMs} = useSessionStore.getState();
+  const minOffsetMs = serverTime.getTime() - Date.now();
+  const maxOffsetMs = serverTime.getTime() + DATE_HEADER_TOLERANCE_MS - sentAtMs;
+  if (serverTimeOffsetMs < minOffsetMs) {
+    useSessionStore.setState({serverTimeOffsetMs: minOffsetMs});
+  } else if (serverTimeOffsetMs > maxOffsetMs) {
+    useSessionStore.setState({serverTimeOffsetMs: maxOffsetMs});
+  }
 }
 
 /** The device's time, corrected by its last known offset from the server. */

@@ -12,8 +12,8 @@ export interface HttpClientOptions {
   onTokenRejected?: () => void;
   /** Called after each request, with whether the server answered it. */
   onReachability?: (isReachable: boolean) => void;
-  /** Called with the Date header of each response. */
-  onServerTime?: (serverTime: Date) => void;
+  /** Called with the Date header of each response, and the device's time at its request. */
+  onServerTime?: (serverTime: Date, sentAtMs: number) => void;
 }
 
 export function createHttpClient(options: HttpClientOptions) {
@@ -32,6 +32,7 @@ export function createHttpClient(options: HttpClientOptions) {
 
   async function sendRequest<Result>(config: AxiosRequestConfig): Promise<Result> {
     const label = `${config.method} ${config.url}`;
+    const sentAtMs = Date.now();
     const response = await instance.request<unknown>(config).catch((cause: unknown) => {
       options.onReachability?.(false);
       throw new NetworkError(`${label} received no response`, {cause});
@@ -45,7 +46,7 @@ export function createHttpClient(options: HttpClientOptions) {
     }
     options.onReachability?.(status !== 503);
     if (typeof response.headers.date === 'string') {
-      options.onServerTime?.(new Date(response.headers.date));
+      options.onServerTime?.(new Date(response.headers.date), sentAtMs);
     }
     if (isSuccess) {
       return data as Result;
