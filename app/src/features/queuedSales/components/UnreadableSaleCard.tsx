@@ -2,7 +2,7 @@ import {getReceiptCode} from '@plumtill/domain';
 import {useState} from 'react';
 
 import {DocumentCard} from '../../../components/common/DocumentCard';
-import {Card, Notice, Sheet, Text} from '../../../components/ui';
+import {Button, Card, Notice, Sheet, Text} from '../../../components/ui';
 import {useSaleQueue} from '../../../services/saleQueue/hooks';
 import type {UnreadableSale} from '../../../services/saleQueue/saleRepository';
 import {SYNC_STATUSES} from '../syncWording';
@@ -15,6 +15,7 @@ interface UnreadableSaleCardProps {
 export function UnreadableSaleCard({sale}: UnreadableSaleCardProps) {
   const {dismissUnreadableSale} = useSaleQueue();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const [isTextVisible, setIsTextVisible] = useState(false);
   const receiptCode = getReceiptCode(sale.id);
   const status = SYNC_STATUSES[sale.isDismissed ? 'dismissed' : 'unreadable'];
   return (
@@ -36,7 +37,15 @@ export function UnreadableSaleCard({sale}: UnreadableSaleCardProps) {
           message="Search Sales for its receipt code. If it isn't there, ring it up again. A manager can then dismiss this one."
         />
         {!sale.isDismissed && <DismissButton onDismiss={() => dismissUnreadableSale(sale.id)} />}
-        {Boolean(sale.text) && (
+        {Boolean(sale.text) && !isTextVisible && (
+          <Button
+            label="Show technical details"
+            variant="text"
+            isCompact
+            onPress={() => setIsTextVisible(true)}
+          />
+        )}
+        {isTextVisible && (
           <Card title="What was saved">
             <Text variant="caption" color="textSecondary" selectable>
               {sale.text}

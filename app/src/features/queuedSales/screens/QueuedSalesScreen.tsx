@@ -71,16 +71,18 @@ export function QueuedSalesScreen() {
         getKey={sale => sale.id}
         renderItem={sale => <QueuedSaleCard sale={sale} onPress={() => setOpenSaleId(sale.id)} />}
         header={
-          <>
-            {canSync && (
-              <Notice
-                icon="cloud-upload"
-                title={`${formatCount(pendingSales.length, 'sale')} waiting to sync`}
-                message="Queued sales are safe on this device, even if it restarts. They sync by themselves when there is a connection."
-              />
-            )}
-            {unreadableSaleCards}
-          </>
+          (canSync || unreadableSaleCards.length > 0) && (
+            <>
+              {canSync && (
+                <Notice
+                  icon="cloud-upload"
+                  title={`${formatCount(pendingSales.length, 'sale')} waiting to sync`}
+                  message="Sales are safe on this device, and sync by themselves when it is online."
+                />
+              )}
+              {unreadableSaleCards}
+            </>
+          )
         }
         empty={<>{unreadableSaleCards.length === 0 && emptyState}</>}
         onRefresh={() => runSync(syncSales)}
