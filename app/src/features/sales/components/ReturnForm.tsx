@@ -1,9 +1,10 @@
 import {LIMITS, type Sale, type SaleReturn, serializeAmount} from '@plumtill/domain';
-import {useNavigation} from '@react-navigation/native';
+import {StackActions, useNavigation} from '@react-navigation/native';
 import {useMemo, useRef} from 'react';
 import {useWatch} from 'react-hook-form';
 import {StyleSheet, View} from 'react-native';
 
+import {EmptyState} from '../../../components/common/EmptyState';
 import {Screen} from '../../../components/common/Screen';
 import {FormTextField, useApiForm} from '../../../components/form';
 import {Button, ListCard, Notice, Section} from '../../../components/ui';
@@ -15,6 +16,7 @@ import {formatAmount} from '../../../utils/formatNumber';
 import {SPACING} from '../../../utils/theme';
 import {useRefundDrawers} from '../queries';
 import {createReturnFormSchema, createReturnFormValues, getReturnableQty} from '../returnForm';
+import {useReturnAttempt} from '../useReturnAttempt';
 import {DrawerSelect} from './DrawerSelect';
 import {RefundSummary} from './RefundSummary';
 import {ReturnLine} from './ReturnLine';
@@ -39,19 +41,25 @@ export function ReturnForm({title, sale, onRefund, onExchange}: ReturnFormProps)
   const drawers = useRefundDrawers(sale.branchId);
   const {selectedShift} = drawers;
   const successHandlerRef = useRef(onRefund);
+  const {startAttempt, completeAttempt} = useReturnAttempt(sale, saleReturn => {
+    form.allowLeaving();
+    successHandlerRef.current(saleReturn);
+  });
   const schema = useMemo(() => createReturnFormSchema(sale), [sale]);
   const form = useApiForm({
     schema,
     values: createReturnFormValues(sale),
-    request: ({lines, reason, refundCard}, id) =>
-      api.createSaleReturn(sale.id, {
+    request: ({lines, reason, refundCard}, id) => {
+      startAttempt(id);
+      return api.createSaleReturn(sale.id, {
         id,
         lines,
         reason,
         refundCard: serializeAmount(refundCard),
         shiftId: selectedShift?.id,
-      }),
-    onSuccess: saleReturn => successHandlerRef.current(saleReturn),
+      });
+    },
+    onSuccess: completeAttempt,
     // The toast stays too, because the field may be scrolled out of view.
     onRefusal: (body): void => {
       if (body.code === 'insufficient_cash') {
@@ -77,6 +85,20 @@ export function ReturnForm({title, sale, onRefund, onExchange}: ReturnFormProps)
   function submitReturn(onSuccess: ReturnHandler) {
     successHandlerRef.current = onSuccess;
     form.submit();
+  }
+
+  if (sale.status === 'returned') {
+    const openSale = () => navigation.dispatch(StackActions.popTo('SaleDetail', {saleId: sale.id}));
+    return (
+      <Screen title={title}>
+        <EmptyState
+          icon="undo"
+          title="Nothing left to return"
+          message={`Every item of sale #${sale.number} has been refunded.`}
+          action={{label: 'See the sale', onPress: openSale}}
+        />
+      </Screen>
+    );
   }
 
   const submitButtons = (

@@ -1,8 +1,6 @@
 import type {SaleReturn} from '@plumtill/domain';
 
-import {EmptyState} from '../../../components/common/EmptyState';
 import {QueryScreen} from '../../../components/common/QueryScreen';
-import {Screen} from '../../../components/common/Screen';
 import {useApiQuery, useUpdateQueryData} from '../../../hooks/useApiQuery';
 import type {ScreenProps} from '../../../navigation/screenDefinition';
 import {useCartStore} from '../../../store/cartStore';
@@ -32,23 +30,9 @@ export function SaleReturnScreen({navigation, route}: ScreenProps<'SaleReturn'>)
 
   return (
     <QueryScreen title={TITLE} query={query}>
-      {sale =>
-        sale.status === 'returned' ? (
-          <Screen title={TITLE}>
-            <EmptyState
-              icon="undo"
-              title="Nothing left to return"
-              message={`Every item of sale #${sale.number} has been refunded.`}
-              action={{
-                label: 'See the sale',
-                onPress: () => navigation.popTo('SaleDetail', {saleId}),
-              }}
-            />
-          </Screen>
-        ) : (
-          <ReturnForm title={TITLE} sale={sale} onRefund={openReceipt} onExchange={openExchange} />
-        )
-      }
+      {sale => (
+        <ReturnForm title={TITLE} sale={sale} onRefund={openReceipt} onExchange={openExchange} />
+      )}
     </QueryScreen>
   );
 }
