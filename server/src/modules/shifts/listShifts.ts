@@ -1,5 +1,5 @@
 import {canViewAllShifts, type Page, type Shift, type shiftQuerySchema} from '@plumtill/domain';
-import {and, eq} from 'drizzle-orm';
+import {and} from 'drizzle-orm';
 import type {z} from 'zod';
 
 import type {MemberContext} from '../../context';
