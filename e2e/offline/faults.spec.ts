@@ -37,7 +37,7 @@ test.describe('records each sale exactly once after', () => {
     await sellShirts(page);
 
     await page.reload();
-    await expect(getButton(page, 'Add Linen shirt, £50.00, 9 left')).toBeVisible();
+    await expect(getButton(page, 'Add Linen shirt £50.00 9 left')).toBeVisible();
     await sellShirts(page, 2);
     await expect(getQueueLink(page)).toContainText('2 sales queued');
     await reconnectApi(page);
@@ -88,7 +88,7 @@ test.describe('records each sale exactly once after', () => {
     expect(await shop.getStockQty(till.shirt.id)).toBe(9);
     await expect(getReceipt(page)).toContainText('Receipt #1');
     await getButton(page, 'New sale').click();
-    await expect(getButton(page, 'Add Linen shirt, £50.00, 9 left')).toBeVisible();
+    await expect(getButton(page, 'Add Linen shirt £50.00 9 left')).toBeVisible();
   });
 
   test('a request that hangs, and arrives after the sync', async ({page, till}) => {
@@ -161,7 +161,7 @@ test.describe('records each sale exactly once after', () => {
     expect(await till.listSalesAfterSync(page)).toMatchObject([
       {total: '55.00', reviewReasons: ['price_mismatch']},
     ]);
-    await expect(getButton(page, 'Add Linen shirt, £60.00, 9 left')).toBeVisible();
+    await expect(getButton(page, 'Add Linen shirt £60.00 9 left')).toBeVisible();
   });
 
   test('a manager closes the shift during the outage', async ({page, shop, till}) => {

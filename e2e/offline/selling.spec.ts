@@ -40,7 +40,7 @@ test('syncs two offline sales and their stock on reconnect', async ({page, shop,
   ]);
   expect(await shop.getStockQty(till.shirt.id)).toBe(7);
   await getButton(page, 'New sale').click();
-  await expect(getButton(page, 'Add Linen shirt, £50.00, 7 left')).toBeVisible();
+  await expect(getButton(page, 'Add Linen shirt £50.00 7 left')).toBeVisible();
 });
 
 test('starts without a connection, with search, held carts and stock', async ({page, till}) => {

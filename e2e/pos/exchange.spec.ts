@@ -1,9 +1,9 @@
 import type {Page} from '@playwright/test';
 
 import {expect, test} from '../support/fixtures';
+import {getButton} from '../support/locators';
 import {
   addProduct,
-  getButton,
   getChargeButton,
   getHeadlineAmount,
   openPos,

@@ -1,12 +1,6 @@
 import {expect, test} from '../support/fixtures';
-import {
-  getButton,
-  getChargeButton,
-  getHeadlineAmount,
-  openCart,
-  openPos,
-  scanCodes,
-} from '../support/posPage';
+import {getButton} from '../support/locators';
+import {getChargeButton, getHeadlineAmount, openCart, openPos, scanCodes} from '../support/posPage';
 import {LATTE, SCARF, SHIRT} from './products';
 
 test('carts survive a restart, and a resumed cart says what changed', async ({page, shop}) => {

@@ -1,9 +1,10 @@
 import {expect, test} from '../support/fixtures';
+import {getButton} from '../support/locators';
 import {
   addProduct,
-  getButton,
   getChargeButton,
   getHeadlineAmount,
+  getProductTiles,
   openPos,
   payCart,
   pressKeypad,
@@ -52,7 +53,7 @@ test('a scan reaches the cart whatever was tapped last', async ({page, shop}) =>
   await test.step('during a search', async () => {
     await page.getByLabel('Search products').click();
     await page.keyboard.type('LATTE caffe');
-    await expect(getButton(page, /^Add /)).toHaveAccessibleName('Add Caffè latte, £4.00');
+    await expect(getProductTiles(page)).toHaveAccessibleName('Add Caffè latte £4.00');
     await page.keyboard.type(`${SHIRT.barcode}\n${SHIRT.barcode}\n`);
     await expect(page.getByTestId('last-item')).toContainText('3 × Linen shirt');
   });

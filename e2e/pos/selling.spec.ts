@@ -1,8 +1,8 @@
 import {expect, openApp, test} from '../support/fixtures';
+import {getButton} from '../support/locators';
 import {
   addProduct,
   countTaps,
-  getButton,
   getChargeButton,
   getHeadlineAmount,
   openCart,

@@ -1,10 +1,11 @@
-import {expect, type Locator, type Page} from '@playwright/test';
+import {expect, type Page} from '@playwright/test';
 
 import {openApp} from './fixtures';
+import {getButton} from './locators';
 import type {User} from './shop';
 
-export function getButton(scope: Page | Locator, name: string | RegExp) {
-  return scope.getByRole('button', {name, exact: true});
+export function getProductTiles(page: Page) {
+  return page.getByTestId('product-tile');
 }
 
 export function getChargeButton(page: Page) {
@@ -19,7 +20,7 @@ export function getHeadlineAmount(page: Page) {
 /** user must have an open shift. */
 export async function openPos(page: Page, user: User) {
   await openApp(page, user, '/sell');
-  await expect(getButton(page, /^Add .+, /).first()).toBeVisible();
+  await expect(getProductTiles(page).first()).toBeVisible();
 }
 
 /** Types codes as a keyboard scanner does, with no pause between them. */
@@ -30,7 +31,7 @@ export async function scanCodes(page: Page, ...codes: string[]) {
 
 /** variantLabel, such as "M, Blue", selects a cell of the product's grid. */
 export async function addProduct(page: Page, productName: string, variantLabel?: string) {
-  await page.getByRole('button', {name: `Add ${productName},`}).click();
+  await getProductTiles(page).getByText(productName, {exact: true}).click();
   if (variantLabel) {
     await getButton(page.getByRole('dialog'), new RegExp(`^${variantLabel},`)).click();
   }

@@ -100,13 +100,15 @@ export function ScannerField({
         )
       }
       inputStyle={styles.input}
-      style={isHidden ? styles.hidden : style}
+      style={isHidden ? styles.hidden : [style, isKeyboardRequested && styles.expanded]}
     />
   );
 }
 
 const styles = StyleSheet.create({
   input: {paddingRight: 0},
+  // Wide enough to check all 13 digits of a typed barcode.
+  expanded: {minWidth: 200},
   // Android gives no focus to a view without a size.
   hidden: {position: 'absolute', width: 1, height: 1, opacity: 0, overflow: 'hidden'},
 });

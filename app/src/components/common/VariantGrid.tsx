@@ -11,7 +11,7 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {SPACING} from '../../utils/theme';
 import {Text} from '../ui';
 
-const MIN_CELL_WIDTH = 60;
+const MIN_CELL_WIDTH = 50;
 const CELL_GAP = 6;
 const SHORT_LABEL_LENGTH = 4;
 const ROW_LABEL_WIDTHS = {short: 44, long: 76};

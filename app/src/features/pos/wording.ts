@@ -1,6 +1,5 @@
 import {
   type CartChange,
-  type CartLine,
   type DecimalSource,
   type Discount,
   type ExchangeCredit,
@@ -12,10 +11,6 @@ import {formatPercent, formatQty} from '../../utils/formatNumber';
 import {omitFalsy} from '../../utils/omitFalsy';
 
 type AmountFormatter = (amount: DecimalSource) => string;
-
-export function describeLine(line: CartLine): string {
-  return `${formatQty(line.qty)} × ${formatVariantName(line)}`;
-}
 
 /** What remains for sale once cartQty is taken. */
 export function describeAvailability(availableQty: number, cartQty: number): string {

@@ -33,7 +33,7 @@ export function CartPanel() {
     );
   }
   return (
-    <View testID="cart" style={[styles.panel, isWideLayout && styles.widePanel]}>
+    <View style={[styles.panel, isWideLayout && styles.widePanel]}>
       <CartToolbar />
       <CartLines hasTotals={!isWideLayout} />
     </View>

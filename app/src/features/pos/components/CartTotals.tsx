@@ -12,7 +12,7 @@ export function CartTotals() {
   const {lines, subtotal, discount, tax, total, credit} = useCartState(state => state.pricedCart);
   const taxRatePct = useCartState(state => state.cart.taxRatePct);
   return (
-    <View testID="cart-totals" style={styles.totals}>
+    <View style={styles.totals}>
       <ValueRow label={formatCount(countCartItems(lines), 'item')} value={formatAmount(subtotal)} />
       {discount.gt(0) && (
         <ValueRow label="Discount" value={formatAmount(discount.neg())} valueColor="success" />

@@ -1,12 +1,11 @@
-import {countCartItems} from '@plumtill/domain';
+import {countCartItems, formatAttrs} from '@plumtill/domain';
 import {StyleSheet, View} from 'react-native';
 
 import {Button, Icon, Text} from '../../../components/ui';
 import {useBranchFormat} from '../../../hooks/useBranchFormat';
-import {formatCount} from '../../../utils/formatNumber';
+import {formatCount, formatQty} from '../../../utils/formatNumber';
 import {createThemedStyles, SPACING, useIsWideLayout} from '../../../utils/theme';
 import {useCartState, usePos} from '../posContext';
-import {describeLine} from '../wording';
 import {CartTotals} from './CartTotals';
 import {ChangeNotice} from './ChangeNotice';
 
@@ -30,27 +29,34 @@ function LastItem() {
   const styles = useStyles();
   const {formatAmount} = useBranchFormat();
   const line = useCartState(state => state.cart.lines.at(-1));
+  const isExchange = useCartState(state => state.cart.credits.length > 0);
+  if (!line) {
+    return (
+      <View aria-live="polite" style={styles.row}>
+        <Icon name="qr-code-scanner" size={16} />
+        <Text variant="detail" color="textSecondary" style={styles.fill}>
+          {isExchange ? 'Scan or tap the replacement' : 'Scan or tap a product to start'}
+        </Text>
+      </View>
+    );
+  }
+  const attrsLabel = formatAttrs(line.attrs);
   return (
     <View testID="last-item" aria-live="polite" style={styles.row}>
-      <Icon
-        name={line ? 'check-circle' : 'qr-code-scanner'}
-        size={16}
-        color={line ? 'success' : 'textSecondary'}
-      />
-      <Text
-        variant={line ? 'label' : 'detail'}
-        color={line ? 'text' : 'textSecondary'}
-        numberOfLines={1}
-        ellipsizeMode="middle"
-        style={styles.fill}>
-        {line ? describeLine(line) : 'Scan or tap a product to start'}
-      </Text>
-      {line && (
-        <Text variant="detail" color="textSecondary" isTabular>
-          {formatAmount(line.unitPrice)}
-          {line.qty > 1 && ' each'}
+      <Icon name="check-circle" size={16} color="success" />
+      {/* Two texts, so that a long name is truncated before the size and colour are. */}
+      <View style={styles.itemName}>
+        <Text variant="label" numberOfLines={1} style={styles.productName}>
+          {formatQty(line.qty)} × {line.productName}
         </Text>
-      )}
+        <Text variant="label" numberOfLines={1} style={styles.attrs}>
+          {attrsLabel && `\u00A0(${attrsLabel})`}
+        </Text>
+      </View>
+      <Text variant="detail" color="textSecondary" isTabular>
+        {formatAmount(line.unitPrice)}
+        {line.qty > 1 && ' each'}
+      </Text>
     </View>
   );
 }
@@ -100,6 +106,9 @@ const useStyles = createThemedStyles(({colors}) =>
     },
     row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
     fill: {flex: 1},
+    itemName: {flex: 1, flexDirection: 'row'},
+    productName: {flexShrink: 1},
+    attrs: {flexShrink: 0, maxWidth: '60%'},
     stepButton: {minWidth: 124},
   }),
 );

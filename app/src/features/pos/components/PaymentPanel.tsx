@@ -6,7 +6,7 @@ import {Button, Columns, Text} from '../../../components/ui';
 import {useBranchFormat} from '../../../hooks/useBranchFormat';
 import {formatCount} from '../../../utils/formatNumber';
 import {omitFalsy} from '../../../utils/omitFalsy';
-import {SPACING} from '../../../utils/theme';
+import {SIZES, SPACING} from '../../../utils/theme';
 import {useCartState, usePos} from '../posContext';
 import {describeCashAndCard} from '../wording';
 import {ChangeNotice} from './ChangeNotice';
@@ -14,19 +14,27 @@ import {HeadlineAmount} from './HeadlineAmount';
 import {StepPanel} from './StepPanel';
 import {type TenderMode, TenderSheet} from './TenderSheet';
 
+export function PaymentPanel() {
+  const hasChanges = useCartState(state => state.changes.length > 0);
+  return (
+    <StepPanel footer={hasChanges ? <ChangeNotice /> : <PaymentMethods />}>
+      <AmountDue />
+    </StepPanel>
+  );
+}
+
 /**
- * The footer takes the position of the Charge button, so it holds no button that completes the
+ * The last row takes the position of the Charge button, so it holds no button that completes the
  * sale: a double tap on Charge must not take a payment.
  */
-export function PaymentPanel() {
+function PaymentMethods() {
   const isAmountDue = useCartState(state => state.pricedCart.amountDue.gt(0));
-  const hasChanges = useCartState(state => state.changes.length > 0);
   const [tenderMode, setTenderMode] = useState<TenderMode | null>(null);
   return (
-    <StepPanel
-      footer={
-        isAmountDue &&
-        !hasChanges && (
+    <>
+      <TenderButtons />
+      <View style={styles.lastRow}>
+        {isAmountDue && (
           <Columns>
             <Button label="Other amount" variant="outlined" onPress={() => setTenderMode('cash')} />
             <Button
@@ -35,14 +43,10 @@ export function PaymentPanel() {
               onPress={() => setTenderMode('split')}
             />
           </Columns>
-        )
-      }>
-      <AmountDue />
-      {hasChanges ? <ChangeNotice /> : <TenderButtons />}
-      {tenderMode && !hasChanges && (
-        <TenderSheet mode={tenderMode} onClose={() => setTenderMode(null)} />
-      )}
-    </StepPanel>
+        )}
+      </View>
+      {tenderMode && <TenderSheet mode={tenderMode} onClose={() => setTenderMode(null)} />}
+    </>
   );
 }
 
@@ -143,5 +147,6 @@ const styles = StyleSheet.create({
   suggestionsLabel: {marginBottom: -SPACING.xs},
   suggestions: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md},
   suggestion: {flexGrow: 1, flexBasis: '40%'},
+  lastRow: {minHeight: SIZES.control},
   mainButton: {minHeight: 68},
 });

@@ -78,7 +78,6 @@ function ProductTiles({categoryId, search}: {categoryId: string; search: string}
     <View style={styles.fill}>
       <FlashList
         ref={listRef}
-        testID="product-tiles"
         data={search ? products : browsedProducts}
         numColumns={columnCount}
         keyExtractor={getProductKey}

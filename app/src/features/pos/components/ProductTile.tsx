@@ -2,12 +2,18 @@ import {countCartItems, getMinDecimal, toDecimal} from '@plumtill/domain';
 import {memo} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
 
-import {CountBadge, Initials, SpringPressable, Stepper, Text} from '../../../components/ui';
+import {
+  CountBadge,
+  FittedFigure,
+  Initials,
+  SpringPressable,
+  Stepper,
+  Text,
+} from '../../../components/ui';
 import {useBranchFormat} from '../../../hooks/useBranchFormat';
 import {useCategoryColor} from '../../../hooks/useCategoryColor';
 import type {CatalogProduct} from '../../../services/catalog/catalogTypes';
 import {useCatalog, useCatalogState} from '../../../services/catalog/hooks';
-import {omitFalsy} from '../../../utils/omitFalsy';
 import {createThemedStyles, RADIUS, SIZES, SPACING} from '../../../utils/theme';
 import {useCartState, usePos} from '../posContext';
 import {describeAvailability} from '../wording';
@@ -52,15 +58,24 @@ export const ProductTile = memo(function ProductTile({product}: {product: Catalo
   return (
     <View style={styles.tile}>
       <SpringPressable
-        aria-label={omitFalsy([`Add ${productName}`, price, availability]).join(', ')}
+        testID="product-tile"
         onPress={selectProduct}
         style={[styles.card, cartQty > 0 && styles.selectedCard]}>
+        <View style={[styles.addButton, hasStepper && styles.transparent]}>
+          <Text variant="label" color="primary">
+            Add
+          </Text>
+          <View aria-hidden>
+            <CountBadge count={cartQty} style={styles.badge} />
+          </View>
+        </View>
+        <Text variant="label" numberOfLines={2} style={styles.name}>
+          {productName}
+        </Text>
         <View style={styles.summary}>
           <Initials name={productName} color={color} />
           <View style={styles.fill}>
-            <Text weight="bold" align="right" isTabular>
-              {price}
-            </Text>
+            <FittedFigure value={price} maxFontSize={16} align="right" />
             {availability && (
               <Text
                 variant="caption"
@@ -70,15 +85,6 @@ export const ProductTile = memo(function ProductTile({product}: {product: Catalo
               </Text>
             )}
           </View>
-        </View>
-        <Text variant="label" numberOfLines={2} style={styles.name}>
-          {productName}
-        </Text>
-        <View style={[styles.addButton, hasStepper && styles.transparent]}>
-          <Text variant="label" color="primary">
-            Add
-          </Text>
-          <CountBadge count={cartQty} />
         </View>
       </SpringPressable>
       {hasStepper && (
@@ -101,6 +107,8 @@ const useStyles = createThemedStyles(({colors, shadows}) =>
     tile: {flexGrow: 1, margin: TILE_MARGIN},
     card: {
       flexGrow: 1,
+      // A screen reader then reads "Add", the name and the price, in that order.
+      flexDirection: 'column-reverse',
       gap: 6,
       padding: TILE_PADDING - 1,
       borderWidth: 1,
@@ -117,11 +125,11 @@ const useStyles = createThemedStyles(({colors, shadows}) =>
       flexDirection: 'row',
       alignItems: 'center',
       justifyContent: 'center',
-      gap: 6,
       borderWidth: 1.5,
       borderColor: colors.primary,
       borderRadius: RADIUS.control,
     },
+    badge: {marginLeft: 6},
     transparent: {opacity: 0},
     // Laid over the tile, because a button cannot contain buttons.
     stepper: {position: 'absolute', left: TILE_PADDING, right: TILE_PADDING, bottom: TILE_PADDING},

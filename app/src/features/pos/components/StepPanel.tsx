@@ -16,5 +16,5 @@ export function StepPanel({footer, children}: {footer: ReactNode; children: Reac
 
 const styles = StyleSheet.create({
   content: {flexGrow: 1, gap: SPACING.md, padding: SPACING.lg, paddingBottom: SPACING.xs},
-  footer: {minHeight: 66, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm},
+  footer: {gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm},
 });

@@ -98,7 +98,7 @@ export function Till({shiftId}: {shiftId: string}) {
       ]}
       isScrollable={false}
       isFullWidth>
-      <ExchangeBanner />
+      {isEditing && <ExchangeBanner />}
       <View style={[styles.fill, isWideLayout && styles.columns]}>
         <View style={hasProducts && styles.fill}>
           <EntryBar isHidden={!isWideLayout && !isEditing} />

@@ -58,6 +58,8 @@ function VariantCell({variant, label, price}: VariantCellProps) {
   const cartQty = useCartState(({cart}) => findCartLine(cart, variant.variantId)?.qty ?? 0);
   const isAvailable = availableQty === null || availableQty > cartQty;
   const details = [price, availableQty !== null && describeAvailability(availableQty, cartQty)];
+  const detailVariant = isAvailable ? 'label' : 'caption';
+  const headingVariant = label ? 'strong' : detailVariant;
 
   // An unavailable cell stays enabled: the server may know of a delivery that this device does not.
   async function selectVariant(): Promise<void> {
@@ -74,7 +76,7 @@ function VariantCell({variant, label, price}: VariantCellProps) {
       {omitFalsy([label, ...details]).map((text, index) => (
         <Text
           key={index}
-          variant={index > 0 ? 'caption' : label ? 'strong' : 'label'}
+          variant={index > 0 ? 'caption' : headingVariant}
           color={isAvailable ? 'primary' : 'textSecondary'}
           align="center">
           {text}
@@ -102,6 +104,6 @@ const useStyles = createThemedStyles(({colors}) =>
       borderColor: colors.border,
       backgroundColor: colors.page,
     },
-    badge: {position: 'absolute', top: 2, right: 2},
+    badge: {position: 'absolute', top: -5, right: -1},
   }),
 );
