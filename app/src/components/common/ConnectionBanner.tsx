@@ -53,7 +53,9 @@ export function ConnectionBanner() {
   }
   const syncStatus = failedSaleCount > 0 ? STATUSES.failed : STATUSES.syncing;
   const onlineStatus = hasJustReconnected ? STATUSES.reconnected : syncStatus;
-  const offlineStatus = routeName === 'Sell' ? STATUSES.selling : STATUSES.readOnly;
+  const offlineStatus = ['Sell', 'QueuedSales'].includes(routeName)
+    ? STATUSES.selling
+    : STATUSES.readOnly;
   const {tone, icon, label} = isOnline ? onlineStatus : offlineStatus;
   const {foreground, background} = TONES[tone];
   return (
