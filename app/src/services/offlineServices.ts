@@ -10,7 +10,7 @@ import {createSaleQueue} from './saleQueue/saleQueue';
 /** Above this, one whole refresh takes fewer requests than lookups by id. */
 const MAX_LOOKUP_VARIANT_COUNT = 500;
 
-export interface OfflineServicesOptions {
+interface OfflineServicesOptions {
   api: ApiClient;
   storage: RecordStorage;
   getMember: () => Member | undefined;

@@ -11,7 +11,7 @@ export interface KeyValueStore {
   getAllKeys: () => Promise<readonly string[]>;
 }
 
-export type ReadResult<Value> =
+type ReadResult<Value> =
   | {status: 'found'; value: Value}
   | {status: 'missing'; value?: never}
   | {status: 'unreadable'; value?: never; text: string};

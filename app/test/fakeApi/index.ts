@@ -9,8 +9,6 @@ import {createFakeShiftApi} from './fakeShifts';
 import {createFakeState, type FakeState} from './fakeState';
 import {addFakeProduct, createFakeStockApi, type FakeProductInput} from './fakeStock';
 
-export type FakeApi = ReturnType<typeof createFakeApi>;
-
 /**
  * An in-memory ApiClient for the profile, catalog, stock, shifts, sales and purchases. Its other
  * methods reject. A test may change the returned state directly.

@@ -14,7 +14,7 @@ const MAX_AGE_MS_PER_VARIANT = 15;
 /** How long a cashier waits for the server to check a code or a shortage. */
 const LOOKUP_TIMEOUT_MS = 2000;
 
-export interface BranchCatalogOptions extends LocalCatalogOptions {
+interface BranchCatalogOptions extends LocalCatalogOptions {
   api: Pick<ApiClient, 'listCatalog' | 'listCategories'>;
   isOnline: () => boolean;
   getTime: () => Date;

@@ -16,8 +16,6 @@ interface IndexedChunk extends CatalogChunk {
   search?: {text: string; lines: string[]};
 }
 
-export type CatalogIndex = ReturnType<typeof createCatalogIndex>;
-
 /**
  * Decodes a chunk on its first use, so start-up does not depend on the size of the catalog.
  * A substring test on the undecoded text tells which chunk a lookup needs.

@@ -16,7 +16,7 @@ const manifestSchema = z.object({
   refreshedAt: z.number(),
 });
 
-export interface StoredCatalog extends Omit<z.infer<typeof manifestSchema>, 'chunks'> {
+interface StoredCatalog extends Omit<z.infer<typeof manifestSchema>, 'chunks'> {
   chunks: readonly CatalogChunk[];
 }
 

@@ -29,7 +29,6 @@ export interface LocalCatalogOptions {
 
 /** Chooses the availableQty to keep for an item from the server. */
 export type QtyResolver = (item: CatalogItem) => number;
-export type LocalCatalog = ReturnType<typeof createLocalCatalog>;
 
 /** One branch's catalog on this device. It makes no requests. */
 export function createLocalCatalog(options: LocalCatalogOptions) {

@@ -8,7 +8,7 @@ import {
   type VariantReference,
 } from '@plumtill/domain';
 
-export interface SaleDraftLine extends VariantReference {
+interface SaleDraftLine extends VariantReference {
   qty: number;
   unitPrice: string;
   lineDiscount: string;

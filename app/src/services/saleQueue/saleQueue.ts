@@ -18,7 +18,7 @@ export type SubmitResult =
   | {status: 'refused'; error: ApiError}
   | {status: 'storage_failed'};
 
-export interface SaleQueueOptions extends Pick<SaleSyncOptions, 'getMember' | 'onSalesSynced'> {
+interface SaleQueueOptions extends Pick<SaleSyncOptions, 'getMember' | 'onSalesSynced'> {
   api: Pick<ApiClient, 'createSale' | 'syncSales'>;
   storage: RecordStorage;
   getCatalog: (branchId: string) => BranchCatalog;
