@@ -105,7 +105,8 @@ const mutationArbitrary = fc.oneof(
     'x'.repeat(2001),
   ),
   fc.constantFrom(-1, 0.001, 1e21, 1e-7, 2 ** 31, 2 ** 53, 1e308, 'NaN', '1e400', '1,250', '-0'),
-  fc.jsonValue({maxDepth: 2}),
+  // An object that overrides toString cannot be written to a query string.
+  fc.jsonValue({maxDepth: 2}).filter(value => !JSON.stringify(value).includes('"toString":')),
   recordIdArbitrary,
   textArbitrary,
 );

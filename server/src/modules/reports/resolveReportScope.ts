@@ -1,5 +1,5 @@
 import type {reportQuerySchema} from '@plumtill/domain';
-import {and, between, eq, type SQL} from 'drizzle-orm';
+import {and, between, type SQL} from 'drizzle-orm';
 import type {z} from 'zod';
 
 import type {MemberContext} from '../../context';
