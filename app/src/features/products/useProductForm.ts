@@ -15,13 +15,7 @@ import {useActiveBranch} from '../../store/sessionStore';
 import type {AttributeDraft} from './attributeDrafts';
 import {useHomeCurrency} from '../../hooks/useHomeCurrency';
 import {useVariantEditor} from './useVariantEditor';
-import {
-  type BaseAmounts,
-  getDefaultTexts,
-  type VariantEdit,
-  type VariantErrors,
-  type VariantField,
-} from './variantFields';
+import type {BaseAmounts, VariantField} from './variantFields';
 import type {VariantRow} from './variantRows';
 
 /** attributes and variants hold only errors here: their values are in useVariantEditor. */
@@ -104,7 +98,10 @@ export function useProductForm(product: Product | undefined, initialBarcode?: st
     control,
     trackStock,
     currency,
+    basePrice,
+    baseCost,
     attributeErrors: errors.attributes,
+    variantErrors: errors.variants,
     isPending: form.isPending,
     submit: form.submit,
     closeForm,
@@ -118,13 +115,5 @@ export function useProductForm(product: Product | undefined, initialBarcode?: st
       }
       editor.editRows(rows, {[field]: text});
     },
-    getRowState: (row: VariantRow): {values: Required<VariantEdit>; errors: VariantErrors} => ({
-      values: {
-        ...getDefaultTexts(product, row.variant, {basePrice, baseCost}),
-        archived: row.isArchived,
-        ...editor.edits[row.editKey],
-      },
-      errors: errors.variants?.[editor.rows.indexOf(row)] ?? {},
-    }),
   };
 }

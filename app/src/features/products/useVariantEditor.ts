@@ -1,26 +1,19 @@
 import type {Product} from '@plumtill/domain';
-import {useCallback, useMemo, useState} from 'react';
+import {useMemo, useState} from 'react';
+import {useStore} from 'zustand';
 
 import {type AttributeDraft, createAttributeDraft, toEditedAttribute} from './attributeDrafts';
-import {
-  type BaseAmounts,
-  buildVariantInput,
-  getDefaultTexts,
-  type VariantEdit,
-} from './variantFields';
-import {planVariantRows, type VariantRow} from './variantRows';
-
-/** The one row of a new product without attributes. */
-const INITIAL_ROW = {stableAttrs: {}, editKey: 'initial'};
+import {createVariantEditStore} from './variantEditStore';
+import {type BaseAmounts, buildVariantInput, getDefaultTexts} from './variantFields';
+import {planVariantRows} from './variantRows';
 
 /** The attributes and variants of the product form. What is untouched follows a refetch. */
 export function useVariantEditor(product: Product | undefined, initialBarcode?: string) {
   const [editedDrafts, setAttributeDrafts] = useState<AttributeDraft[]>();
-  const [editedNewRows, setEditedNewRows] = useState(initialBarcode ? [INITIAL_ROW] : []);
-  const [initialEdits] = useState<Record<string, VariantEdit>>({
-    [INITIAL_ROW.editKey]: {barcode: initialBarcode},
-  });
-  const [edits, setEdits] = useState(initialEdits);
+  const [editStore] = useState(() => createVariantEditStore(initialBarcode));
+  const hasEditedVariants = useStore(editStore, state => state.isDirty);
+  const editRows = useStore(editStore, state => state.editRows);
+  const hasEditedAttributes = editedDrafts !== undefined;
 
   const attributeDrafts = useMemo(
     () =>
@@ -29,30 +22,20 @@ export function useVariantEditor(product: Product | undefined, initialBarcode?: 
       [],
     [editedDrafts, product],
   );
-  const plan = useMemo(
-    () => planVariantRows(product, attributeDrafts, editedNewRows),
-    [product, attributeDrafts, editedNewRows],
-  );
-
-  const editRows = useCallback((rows: VariantRow[], change: VariantEdit) => {
-    setEdits(current => ({
-      ...current,
-      ...Object.fromEntries(rows.map(({editKey}) => [editKey, {...current[editKey], ...change}])),
-    }));
-    setEditedNewRows(current => {
-      const editKeys = new Set(current.map(row => row.editKey));
-      const addedRows = rows.filter(row => !row.variant && !editKeys.has(row.editKey));
-      return addedRows.length > 0 ? [...current, ...addedRows] : current;
-    });
-  }, []);
+  const plan = useMemo(() => {
+    const editedNewRows = [...editStore.getState().editedRows.values()].filter(row => !row.variant);
+    return planVariantRows(product, attributeDrafts, editedNewRows);
+  }, [product, attributeDrafts, editStore]);
 
   /** Lists every row, so the index in a field error's path is the index of its row. */
   function buildInput(amounts: BaseAmounts) {
+    const {editedRows} = editStore.getState();
     return {
       attributes: attributeDrafts.map(toEditedAttribute),
       variants: plan.rows.map(({attrs, variant, editKey}) => {
         const {cost} = getDefaultTexts(product, variant, amounts);
-        return {attrs, ...buildVariantInput(edits[editKey] ?? {}, cost, amounts.basePrice)};
+        const edit = editedRows.get(editKey)?.edit ?? {};
+        return {attrs, ...buildVariantInput(edit, cost, amounts.basePrice)};
       }),
     };
   }
@@ -60,9 +43,9 @@ export function useVariantEditor(product: Product | undefined, initialBarcode?: 
   return {
     ...plan,
     attributeDrafts,
-    edits,
-    hasEditedAttributes: editedDrafts !== undefined,
-    isDirty: editedDrafts !== undefined || edits !== initialEdits,
+    editStore,
+    hasEditedAttributes,
+    isDirty: hasEditedAttributes || hasEditedVariants,
     setAttributeDrafts,
     editRows,
     buildInput,

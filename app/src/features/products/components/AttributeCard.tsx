@@ -1,4 +1,4 @@
-import {useRef, useState} from 'react';
+import {useMemo, useRef, useState} from 'react';
 import {StyleSheet, type TextInput, View} from 'react-native';
 
 import {Card, Chip, IconButton, TextField} from '../../../components/ui';
@@ -27,6 +27,18 @@ export function AttributeCard({
   const valuesInputRef = useRef<TextInput>(null);
   const name = draft.name.trim() || 'Option';
   const hasValues = draft.values.length > 0;
+  const valueChips = useMemo(
+    () =>
+      draft.values.map(value => (
+        <Chip
+          key={value.text}
+          label={value.text}
+          aria-label={`Edit ${value.text}`}
+          onPress={() => setSelectedValue(value)}
+        />
+      )),
+    [draft.values],
+  );
 
   return (
     <Card aria-label={name} style={styles.card}>
@@ -52,18 +64,7 @@ export function AttributeCard({
           style={styles.removeButton}
         />
       </View>
-      {hasValues && (
-        <View style={styles.values}>
-          {draft.values.map(value => (
-            <Chip
-              key={value.text}
-              label={value.text}
-              aria-label={`Edit ${value.text}`}
-              onPress={() => setSelectedValue(value)}
-            />
-          ))}
-        </View>
-      )}
+      {hasValues && <View style={styles.values}>{valueChips}</View>}
       <TextField
         ref={valuesInputRef}
         label={`${name} values`}

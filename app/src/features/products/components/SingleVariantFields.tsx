@@ -2,6 +2,7 @@ import {followsBaseCost, followsBasePrice} from '@plumtill/domain';
 
 import {Columns, Divider, SwitchRow, TextField} from '../../../components/ui';
 import type {ProductFormModel} from '../useProductForm';
+import {useVariantRow} from '../useVariantRow';
 import {VARIANT_FIELDS, type VariantField} from '../variantFields';
 import type {VariantRow} from '../variantRows';
 import {CostHistoryButton} from './CostHistoryButton';
@@ -10,8 +11,7 @@ import {CostHistoryButton} from './CostHistoryButton';
 export function SingleVariantFields({form, row}: {form: ProductFormModel; row: VariantRow}) {
   const {product} = form;
   const {variant} = row;
-  const {values, errors} = form.getRowState(row);
-  const edit = form.edits[row.editKey] ?? {};
+  const {values, errors, edit} = useVariantRow(form, row);
   const hasOwnPrice =
     'price' in edit || (product && variant && !followsBasePrice(variant, product.basePrice));
   const hasOwnCost =

@@ -4,6 +4,7 @@ import {StyleSheet, type TextInput, View} from 'react-native';
 import {FieldError, SwitchRow, Text, TextField} from '../../../components/ui';
 import {SIZES, SPACING} from '../../../utils/theme';
 import type {ProductFormModel} from '../useProductForm';
+import {useVariantRow} from '../useVariantRow';
 import {VARIANT_FIELD_NAMES, VARIANT_FIELDS} from '../variantFields';
 import type {VariantRow} from '../variantRows';
 import {CostHistoryButton} from './CostHistoryButton';
@@ -24,7 +25,7 @@ export function VariantGridRow({
   inputRef,
   onSubmitEditing,
 }: VariantGridRowProps) {
-  const {values, errors} = form.getRowState(row);
+  const {values, errors} = useVariantRow(form, row);
   const {variant} = row;
   const activeCaption = form.product && !variant ? 'New' : undefined;
   const caption = values.archived ? 'Not on sale' : activeCaption;
