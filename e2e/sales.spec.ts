@@ -149,6 +149,8 @@ test('a manager chooses the drawer, and a lost response still ends on the receip
     cashRefunds: '35.00',
     cardRefunds: '20.00',
   });
+  await getButton(page, 'Done').click();
+  await expect(page.getByRole('tab', {name: 'Sales'})).toBeVisible();
 });
 
 test('an exchange from the till asks only for the difference', async ({page, shop}) => {

@@ -1,7 +1,6 @@
 import {expect, openApp, test} from './support/fixtures';
 import {fillFields, getAlert, getButton, getField} from './support/locators';
-import {openPos, pressKeypad} from './support/posPage';
-import {countTaps} from './support/purchasePage';
+import {countTaps, openPos, pressKeypad} from './support/posPage';
 import {
   expectFigures,
   expectTexts,
@@ -28,18 +27,19 @@ test('a balanced shift closes in 3 taps and the count, and the next takes its fl
   const {cashier, shift} = await createTradingShift(shop);
   await page.setViewportSize({width: 360, height: 640});
   await openPos(page, cashier);
-  const getTapCount = await countTaps(page);
 
-  await getButton(page, 'My shift').click();
-  await getButton(page, 'Close shift').click();
-  await expect(getField(page, 'Counted cash')).toBeFocused();
-  await expect(getButton(page, 'Delete digit')).toBeInViewport({ratio: 1});
-  await page.keyboard.type('210');
-  await expect(page.getByTestId('difference')).toContainText('Balanced');
-  await getButton(page, 'Close shift').click();
+  const tapCount = await countTaps(page, async () => {
+    await getButton(page, 'My shift').click();
+    await getButton(page, 'Close shift').click();
+    await expect(getField(page, 'Counted cash')).toBeFocused();
+    await expect(getButton(page, 'Delete digit')).toBeInViewport({ratio: 1});
+    await page.keyboard.type('210');
+    await expect(page.getByTestId('difference')).toContainText('Balanced');
+    await getButton(page, 'Close shift').click();
+  });
 
   await expect(page.getByTestId('shift-result')).toContainText('Balanced');
-  expect(await getTapCount()).toBe(3);
+  expect(tapCount).toBe(3);
   expect(await cashier.api.getShift(shift.id)).toMatchObject({
     status: 'closed',
     difference: '0.00',

@@ -3,8 +3,14 @@ import {useMember} from '../../../store/sessionStore';
 import {formatAmount} from '../../../utils/formatNumber';
 import type {RefundDrawers} from '../queries';
 
+interface DrawerSelectProps {
+  drawers: RefundDrawers;
+  currency: string;
+  onChange: (shiftId: string) => void;
+}
+
 /** Renders nothing when the member's own drawer is the only one. */
-export function DrawerSelect({drawers, currency}: {drawers: RefundDrawers; currency: string}) {
+export function DrawerSelect({drawers, currency, onChange}: DrawerSelectProps) {
   const member = useMember();
   if (
     drawers.shifts.every(shift => shift.memberId === member.id && shift === drawers.selectedShift)
@@ -22,7 +28,7 @@ export function DrawerSelect({drawers, currency}: {drawers: RefundDrawers; curre
       options={options}
       value={drawers.selectedShift?.id}
       hint={drawers.selectedShift ? undefined : 'Choose a drawer before you refund.'}
-      onChange={drawers.selectShift}
+      onChange={onChange}
     />
   );
 }

@@ -1,7 +1,5 @@
-import {LIMITS, type Sale, type SaleReturn, serializeAmount} from '@plumtill/domain';
+import {LIMITS, type Sale} from '@plumtill/domain';
 import {StackActions, useNavigation} from '@react-navigation/native';
-import {useMemo, useRef} from 'react';
-import {useWatch} from 'react-hook-form';
 import {StyleSheet, View} from 'react-native';
 
 import {EmptyState} from '../../../components/common/EmptyState';
@@ -9,19 +7,16 @@ import {Screen} from '../../../components/common/Screen';
 import {FormTextField, useApiForm} from '../../../components/form';
 import {Button, ListCard, Notice, Section} from '../../../components/ui';
 import {useBranch} from '../../../hooks/useBranch';
-import {useApi} from '../../../services/appServices';
 import {useActiveBranch, useMember, usePermission} from '../../../store/sessionStore';
 import {formatRelativeDateTime} from '../../../utils/formatDate';
 import {formatAmount} from '../../../utils/formatNumber';
 import {SPACING} from '../../../utils/theme';
 import {useRefundDrawers} from '../queries';
-import {createReturnFormSchema, createReturnFormValues, getReturnableQty} from '../returnForm';
-import {useReturnAttempt} from '../useReturnAttempt';
+import {getReturnableQty} from '../returnForm';
+import {type ReturnHandler, useReturnForm} from '../useReturnForm';
 import {DrawerSelect} from './DrawerSelect';
 import {RefundSummary} from './RefundSummary';
 import {ReturnLine} from './ReturnLine';
-
-type ReturnHandler = (saleReturn: SaleReturn) => void;
 
 interface ReturnFormProps {
   title: string;
@@ -31,7 +26,6 @@ interface ReturnFormProps {
 }
 
 export function ReturnForm({title, sale, onRefund, onExchange}: ReturnFormProps) {
-  const api = useApi();
   const navigation = useNavigation();
   const member = useMember();
   const branch = useBranch(sale.branchId);
@@ -40,38 +34,8 @@ export function ReturnForm({title, sale, onRefund, onExchange}: ReturnFormProps)
   const canSellHere = usePermission('sell') && isAtActiveBranch;
   const drawers = useRefundDrawers(sale.branchId);
   const {selectedShift} = drawers;
-  const successHandlerRef = useRef(onRefund);
-  const {startAttempt, completeAttempt} = useReturnAttempt(sale, saleReturn => {
-    form.allowLeaving();
-    successHandlerRef.current(saleReturn);
-  });
-  const schema = useMemo(() => createReturnFormSchema(sale), [sale]);
-  const form = useApiForm({
-    schema,
-    values: createReturnFormValues(sale),
-    request: ({lines, reason, refundCard}, id) => {
-      startAttempt(id);
-      return api.createSaleReturn(sale.id, {
-        id,
-        lines,
-        reason,
-        refundCard: serializeAmount(refundCard),
-        shiftId: selectedShift?.id,
-      });
-    },
-    onSuccess: completeAttempt,
-    // The toast stays too, because the field may be scrolled out of view.
-    onRefusal: (body): void => {
-      if (body.code === 'insufficient_cash') {
-        const expectedCash = formatAmount(body.details.expectedCash, currency);
-        form.setError('method', {
-          message: `Only ${expectedCash} is in the drawer. Add cash to it first.`,
-        });
-      }
-    },
-  });
+  const {form, plan, submitReturn} = useReturnForm(sale, selectedShift?.id);
   const {control} = form;
-  const plan = schema.safeParse(useWatch({control})).data;
 
   function selectAllLines() {
     sale.lines.forEach((line, index) =>
@@ -80,11 +44,6 @@ export function ReturnForm({title, sale, onRefund, onExchange}: ReturnFormProps)
       }),
     );
     form.clearErrors();
-  }
-
-  function submitReturn(onSuccess: ReturnHandler) {
-    successHandlerRef.current = onSuccess;
-    form.submit();
   }
 
   if (sale.status === 'returned') {
@@ -166,7 +125,14 @@ export function ReturnForm({title, sale, onRefund, onExchange}: ReturnFormProps)
         </ListCard>
       </Section>
       <RefundSummary control={control} sale={sale} plan={plan} />
-      <DrawerSelect drawers={drawers} currency={currency} />
+      <DrawerSelect
+        drawers={drawers}
+        currency={currency}
+        onChange={shiftId => {
+          drawers.selectShift(shiftId);
+          form.clearErrors('method');
+        }}
+      />
       <FormTextField
         control={control}
         name="reason"
