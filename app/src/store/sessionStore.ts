@@ -40,7 +40,7 @@ export const useSessionStore = create<SessionState>()(
   }),
 );
 
-export function selectActiveBranch(state: SessionState): Branch | null {
+function selectActiveBranch(state: SessionState): Branch | null {
   return state.branches.find(branch => branch.id === state.activeBranchId) ?? null;
 }
 

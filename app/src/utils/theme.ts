@@ -91,7 +91,7 @@ export const TONES = {
 export type Tone = keyof typeof TONES;
 
 /** For categories and chart series, in both themes. White text on each has a contrast of 4.5. */
-export const SERIES_COLORS = [
+const SERIES_COLORS = [
   '#7D3CFF',
   '#0B7F7A',
   '#C2410C',

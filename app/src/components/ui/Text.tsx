@@ -4,7 +4,7 @@ import {type ColorName, FONTS, useTheme} from '../../utils/theme';
 
 export const MAX_FONT_SCALE = 1.6;
 
-export type TextVariant = keyof typeof variantStyles;
+type TextVariant = keyof typeof variantStyles;
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
