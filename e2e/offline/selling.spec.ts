@@ -57,7 +57,7 @@ test('starts without a connection, with search, held carts and stock', async ({p
 
   await page.reload();
   await getButton(page, /^Held carts/).click();
-  await getButton(page, 'Resume Cart').click();
+  await getButton(page, /^Held Cart/).click();
   await expect(page.getByRole('dialog')).toBeHidden();
   await scanCodes(page, SHIRT_BARCODE);
   await expect(getAlert(page, 'Only 1 of Linen shirt left.')).toBeVisible();
