@@ -3,12 +3,16 @@ import {
   type Decimal,
   type DecimalSource,
   getMaxDecimal,
+  getMinDecimal,
   roundAmount,
   sumDecimals,
   toDecimal,
   ZERO,
 } from './money';
 import type {CostChangeKind} from './schemas/costHistory';
+
+/** The reverse formula magnifies the rounding of avgCost, which can push a valid result out of bounds. */
+const AVG_COST_ROUNDING_TOLERANCE = toDecimal('0.00001');
 
 export interface CostState {
   avgCost: DecimalSource;
@@ -41,11 +45,14 @@ export function sumQty(lines: readonly {qty: number}[]): number {
 }
 
 function reverseAverageCost(state: CostState, {oldQty, lines}: CostStep): CostStepResult {
-  if (oldQty > sumQty(lines)) {
+  const remainingQty = oldQty - sumQty(lines);
+  if (remainingQty > 0) {
     const outgoingLines = lines.map(line => ({...line, qty: -line.qty}));
-    const avgCost = calculateAverageCost(oldQty, state.avgCost, outgoingLines);
-    if (avgCost.gte(0) && avgCost.lte(state.highestCost)) {
-      return {...state, avgCost, costVariance: ZERO};
+    const unboundedCost = calculateAverageCost(oldQty, state.avgCost, outgoingLines);
+    const avgCost = getMinDecimal(getMaxDecimal(unboundedCost, 0), state.highestCost);
+    const excessValue = unboundedCost.minus(avgCost).times(remainingQty);
+    if (excessValue.abs().lte(AVG_COST_ROUNDING_TOLERANCE.times(oldQty))) {
+      return {...state, avgCost, costVariance: roundAmount(excessValue)};
     }
   }
   const costVariance = sumDecimals(lines, line =>

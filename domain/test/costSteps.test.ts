@@ -13,6 +13,8 @@ describe('a supplier return', () => {
     ['runs the formula in reverse', 20, '6', '7', 5, '7', '5.666667', '0.00'],
     ['may reach the highest cost', 20, '6', '7', 10, '5', '7.000000', '0.00'],
     ['may reach 0', 20, '5', '10', 10, '10', '0.000000', '0.00'],
+    ['absorbs rounding at the highest cost', 30, '5.666667', '7', 20, '5', '7.000000', '0.00'],
+    ['absorbs rounding at 0', 30, '3.333333', '5', 20, '5', '0.000000', '0.00'],
     ['keeps avgCost above the highest cost', 101, '7', '9', 100, '5', '7.000000', '200.00'],
     ['keeps avgCost below 0', 101, '7', '9', 100, '9', '7.000000', '-200.00'],
     ['keeps avgCost when nothing remains', 10, '6', '7', 10, '7', '6.000000', '-10.00'],
