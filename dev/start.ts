@@ -25,6 +25,7 @@ async function startDevelopment(isDevice: boolean): Promise<void> {
   const expoPort = environment.EXPO_PORT ?? '8081';
   const browserUrl = `http://localhost:${expoPort}`;
 
+  console.log('Preparing the database and the demo business…');
   await startDevServer(
     parseConfig({
       DATABASE_URL: 'postgres://postgres@127.0.0.1:5432/plumtill_dev',
