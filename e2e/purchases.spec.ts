@@ -1,5 +1,6 @@
 import {expect, openApp, test} from './support/fixtures';
 import {fillFields, getAlert, getButton, getField, getGroup} from './support/locators';
+import {scanCodes} from './support/posPage';
 import {
   addItems,
   countTaps,
@@ -178,4 +179,17 @@ test('receives nothing from a draft that was edited after it was shown', async (
   await expect(getAlert(page, 'Someone has edited this draft.')).toBeVisible();
   await expect(getField(page, 'Quantity of Linen shirt')).toHaveValue('100');
   expect(await shop.getStockQty(variants[0].id)).toBe(0);
+});
+
+test('shows the whole of a scanned line at the end of a 30-line delivery', async ({page, shop}) => {
+  const values = Array.from({length: 30}, (_, index) => String(index + 1));
+  const {variants} = await shop.createProduct({attributes: [{name: 'Size', values}]});
+  const draft = await createDraftByApi(shop, variants);
+  await page.setViewportSize({width: 360, height: 640});
+  await openApp(page, shop.owner, `/purchases/${draft.id}/receive`);
+
+  await scanCodes(page, variants[29].sku);
+
+  await expect(page.getByRole('switch', {name: 'Backorder the 299 missing'})).toBeVisible();
+  await expect(getGroup(page, 'Stock: 0 to 1')).toBeInViewport({ratio: 1});
 });

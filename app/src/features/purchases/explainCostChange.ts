@@ -1,4 +1,4 @@
-import {type CostHistoryRecord, toDecimal} from '@plumtill/domain';
+import {type CostHistoryRecord, roundAmount, toDecimal} from '@plumtill/domain';
 
 import {formatCount, formatQty} from '../../utils/formatNumber';
 
@@ -8,12 +8,22 @@ export function explainCostChange(
   formatCost: (cost: string) => string,
 ): string {
   const {kind, oldQty, qty, unitCost, avgCostBefore, avgCostAfter} = record;
+
+  function formatEquation(isDecrease: boolean, change: string, newQty: number): string {
+    const oldValue = `${formatQty(oldQty)} × ${formatCost(avgCostBefore)}`;
+    return `(${oldValue} ${isDecrease ? '−' : '+'} ${change}) ÷ ${formatQty(newQty)} =\u00A0${formatCost(avgCostAfter)}`;
+  }
+
   if (kind === 'manual') {
     return `Set to ${formatCost(avgCostAfter)}, with ${formatQty(oldQty)} in stock.`;
   }
   if (kind === 'cost_correction') {
-    const previousUnitCost = formatCost(record.previousUnitCost ?? unitCost);
-    return `${formatCount(qty, 'item')} cost ${formatCost(unitCost)} each, not ${previousUnitCost}. The steps below, redone at that cost, give ${formatCost(avgCostAfter)}.`;
+    const correction = `${formatCount(qty, 'item')} at ${formatCost(unitCost)}, not ${formatCost(record.previousUnitCost ?? unitCost)}.`;
+    const valueChange = roundAmount(toDecimal(avgCostAfter).minus(avgCostBefore).times(oldQty));
+    const changeText = formatCost(valueChange.abs().toFixed());
+    return valueChange.eq(0)
+      ? `${correction} The value of your stock stays the same.`
+      : `${correction} ${changeText} of the difference is still in stock:\n${formatEquation(valueChange.lt(0), changeText, oldQty)}`;
   }
   const movedValue = `${formatQty(Math.abs(qty))} × ${formatCost(unitCost)}`;
   if (oldQty + qty === 0) {
@@ -22,6 +32,5 @@ export function explainCostChange(
   if (kind === 'supplier_return' && !toDecimal(record.costVariance).eq(0)) {
     return `${movedValue} went back. Taking that out would give the ${formatQty(oldQty + qty)} left a cost you never paid, so the average stays.`;
   }
-  const oldValue = `${formatQty(oldQty)} × ${formatCost(avgCostBefore)}`;
-  return `(${oldValue} ${qty < 0 ? '−' : '+'} ${movedValue}) ÷ ${formatQty(oldQty + qty)} =\u00A0${formatCost(avgCostAfter)}`;
+  return formatEquation(qty < 0, movedValue, oldQty + qty);
 }

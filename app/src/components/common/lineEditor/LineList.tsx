@@ -1,6 +1,5 @@
 import type {FlashListRef} from '@shopify/flash-list';
 import {type ReactNode, useEffect, useRef} from 'react';
-import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
 
 import {Notice} from '../../ui';
@@ -29,10 +28,17 @@ export function LineList({store, renderLine, header, empty}: LineListProps) {
   const revealedLine = useStore(store, state => state.revealedLine);
 
   useEffect(() => {
-    if (revealedLine) {
-      const index = store.getState().keys.indexOf(revealedLine.key);
-      void listRef.current?.scrollToIndex({index, viewPosition: 0.3});
+    async function scrollToLine() {
+      const state = store.getState();
+      if (revealedLine && revealedLine === state.revealedLine && !state.filteredKeys) {
+        await listRef.current?.scrollToIndex({
+          index: state.keys.indexOf(revealedLine.key),
+          viewPosition: 0.3,
+        });
+      }
     }
+    // The first offset rests on estimated row heights, and on a footer that may be about to grow.
+    void scrollToLine().then(scrollToLine);
   }, [store, revealedLine]);
 
   useEffect(() => {
@@ -45,7 +51,7 @@ export function LineList({store, renderLine, header, empty}: LineListProps) {
     <ItemList
       header={!filteredKeys && header}
       empty={filteredKeys ? <Notice icon="search-off" message="No line matches." /> : empty}
-      footer={<View style={styles.footer} />}
+
       ref={listRef}
       items={filteredKeys ?? keys}
       getKey={key => key}
@@ -53,6 +59,3 @@ export function LineList({store, renderLine, header, empty}: LineListProps) {
     />
   );
 }
-
-// Lets the last line scroll high enough to stay visible when a notice shortens the list.
-const styles = StyleSheet.create({footer: {height: 120}});
