@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {EmptyState} from '../../../components/common/EmptyState';
 import {Screen} from '../../../components/common/Screen';
-import {FormTextField, useApiForm} from '../../../components/form';
+import {FormTextField} from '../../../components/form';
 import {Button, ListCard, Notice, Section} from '../../../components/ui';
 import {useBranch} from '../../../hooks/useBranch';
 import {useActiveBranch, useMember, usePermission} from '../../../store/sessionStore';
