@@ -1,13 +1,7 @@
 import {expect, openApp, test} from './support/fixtures';
 import {fillFields, getAlert, getButton, getField, getGroup} from './support/locators';
-import {scanCodes} from './support/posPage';
-import {
-  addItems,
-  countTaps,
-  createDraft,
-  createDraftByApi,
-  receiveAsOrdered,
-} from './support/purchasePage';
+import {countTaps, scanCodes} from './support/posPage';
+import {addItems, createDraft, createDraftByApi, receiveAsOrdered} from './support/purchasePage';
 
 test('averages receipts of 10 at 5.00 and 10 at 7.00 to 6.00', async ({page, shop}) => {
   await shop.createProduct();
@@ -38,11 +32,8 @@ test('receives a draft as ordered in 2 taps', async ({page, shop}) => {
   const draft = await createDraftByApi(shop, variants);
   await page.setViewportSize({width: 360, height: 640});
   await openApp(page, shop.owner, `/purchases/${draft.id}`);
-  const getTapCount = await countTaps(page);
 
-  await receiveAsOrdered(page);
-
-  expect(await getTapCount()).toBe(2);
+  expect(await countTaps(page, () => receiveAsOrdered(page))).toBe(2);
   expect(await shop.getStockQty(variants[0].id)).toBe(10);
 });
 

@@ -39,16 +39,6 @@ export async function receiveAsOrdered(page: Page) {
   await expect(getButton(page, 'Return goods')).toBeVisible();
 }
 
-/** Returns the function that reads how many taps the page has had since this call. */
-export async function countTaps(page: Page) {
-  const counter = await page.evaluateHandle(() => {
-    const state = {tapCount: 0};
-    addEventListener('pointerdown', () => state.tapCount++, {capture: true});
-    return state;
-  });
-  return () => counter.evaluate(({tapCount}) => tapCount);
-}
-
 /** Orders 10 of each variant at 5.00. */
 export function createDraftByApi(shop: Shop, variants: {id: string}[]) {
   return shop.owner.api.createPurchase({
