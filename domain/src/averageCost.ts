@@ -28,3 +28,26 @@ export function calculatePurchaseTotal(
 ): Decimal {
   return calculateCostTotal(lines).plus(otherCharges);
 }
+
+interface ReceivedLine extends CostedQty {
+  id: string;
+  returnedQty: number;
+}
+
+function calculateKeptCost(lines: readonly ReceivedLine[]): Decimal {
+  const returnedLines = lines.map(({returnedQty, unitCost}) => ({qty: returnedQty, unitCost}));
+  return calculateCostTotal(lines).minus(calculateCostTotal(returnedLines));
+}
+
+/**
+ * What the supplier owes when changedLines replace the lines with their ids, by a return or a cost
+ * correction. Rounding is cumulative, so returning everything credits exactly what was paid.
+ */
+export function calculateSupplierCredit(
+  lines: readonly ReceivedLine[],
+  changedLines: readonly ReceivedLine[],
+): Decimal {
+  const changedLinesById = new Map(changedLines.map(line => [line.id, line]));
+  const updatedLines = lines.map(line => changedLinesById.get(line.id) ?? line);
+  return calculateKeptCost(lines).minus(calculateKeptCost(updatedLines));
+}

@@ -16,7 +16,7 @@ import {
   isLargeDiscount,
 } from './saleTotals';
 
-export type PricedCartLine = CartLine & {lineDiscount: string};
+type PricedCartLine = CartLine & {lineDiscount: string};
 export type PricedCart = ReturnType<typeof priceCart>;
 
 export function calculateDiscount(amount: Decimal, discount: Discount): Decimal {

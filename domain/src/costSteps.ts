@@ -14,7 +14,7 @@ import type {CostChangeKind} from './schemas/costHistory';
 /** The reverse formula magnifies the rounding of avgCost, which can push a valid result out of bounds. */
 const AVG_COST_ROUNDING_TOLERANCE = toDecimal('0.00001');
 
-export interface CostState {
+interface CostState {
   avgCost: DecimalSource;
   /** The highest cost that was entered or paid, which bounds the reverse formula. */
   highestCost: DecimalSource;
@@ -23,7 +23,7 @@ export interface CostState {
 }
 
 /** Quantities are positive for every kind. A manual step has one line, whose unitCost it sets. */
-export interface CostStep<Line = CostedQty> {
+interface CostStep<Line = CostedQty> {
   kind: CostChangeKind;
   oldQty: number;
   lines: readonly Line[];
@@ -36,7 +36,7 @@ export interface CostStepResult extends CostState {
 /** A line of a sale return costs the avgCost of the history version that it was sold at. */
 export type RecordedCostLine = CostedQty | {qty: number; soldAtVersion: number};
 
-export interface CorrectedCostLine extends CostedQty {
+interface CorrectedCostLine extends CostedQty {
   previousUnitCost: DecimalSource;
 }
 

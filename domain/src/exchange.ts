@@ -2,7 +2,7 @@ import type {ExchangeCredit} from './cart';
 import {type DecimalSource, getMinDecimal, serializeAmount, sumDecimals, toDecimal} from './money';
 import type {Payment} from './saleTotals';
 
-export type CreditSettlement = ReturnType<typeof settleCredits>;
+type CreditSettlement = ReturnType<typeof settleCredits>;
 
 /**
  * A return books its whole refund, though in an exchange only the difference changes hands. The

@@ -1,6 +1,6 @@
 import {type Decimal, type DecimalSource, toDecimal} from './money';
 
-export type DrawerTotals = Record<
+type DrawerTotals = Record<
   'openingFloat' | 'cashSales' | 'cashRefunds' | 'cashIn' | 'cashOut',
   DecimalSource
 >;

@@ -1,7 +1,7 @@
 import {type Decimal, type DecimalSource, getMinDecimal, sumDecimals, toDecimal} from './money';
 import {calculateNetCash, type Payment} from './saleTotals';
 
-export interface RefundedPayment extends Payment {
+interface RefundedPayment extends Payment {
   total: DecimalSource;
   returns: readonly {refundCash: DecimalSource; refundCard: DecimalSource}[];
 }

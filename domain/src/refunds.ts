@@ -7,7 +7,7 @@ import {
 } from './money';
 import {calculateLineTotal, type PricedLine} from './saleTotals';
 
-export interface RefundableLine extends PricedLine {
+interface RefundableLine extends PricedLine {
   id: string;
   returnedQty: number;
 }

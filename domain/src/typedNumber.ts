@@ -1,7 +1,7 @@
 import {type Decimal, toDecimal} from './money';
 
 /** `error` is text for the user. */
-export type TypedNumberResult = {value: Decimal; error?: never} | {value?: never; error: string};
+type TypedNumberResult = {value: Decimal; error?: never} | {value?: never; error: string};
 
 const MAX_TEXT_LENGTH = 40;
 const NOT_A_NUMBER = 'Enter a number, like 12.50';

@@ -11,7 +11,7 @@ export interface EditedAttribute extends Attribute {
   renamedValues?: {from: string; to: string}[];
 }
 
-export interface VariantAssignment<Variant> {
+interface VariantAssignment<Variant> {
   /** In the order of generateCombinations. variant is undefined for a new combination. */
   combinations: {attrs: VariantAttrs; variant: Variant | undefined}[];
   /** The variants that no combination keeps. */

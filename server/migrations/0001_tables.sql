@@ -176,6 +176,7 @@ CREATE TABLE "products" (
 	"base_cost" numeric(12, 2) NOT NULL,
 	"taxable" boolean NOT NULL,
 	"track_stock" boolean DEFAULT true NOT NULL,
+	"was_untracked" boolean DEFAULT false NOT NULL,
 	"currency" char(3),
 	"attributes" json NOT NULL,
 	"archived" boolean DEFAULT false NOT NULL,

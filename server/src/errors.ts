@@ -69,6 +69,21 @@ export function createUnknownIdError(
     : new NotFoundError(message);
 }
 
+/** 409 unless the document's status is one of expectedStatuses. */
+export function assertStatus<Status extends string>(
+  entityName: string,
+  {id, status}: {id: string; status: Status},
+  expectedStatuses: readonly Status[],
+): void {
+  if (!expectedStatuses.includes(status)) {
+    throw new ConflictError(
+      'invalid_status',
+      `${entityName}Id ${id} has status ${status}, expected ${expectedStatuses.join(' or ')}`,
+      {status},
+    );
+  }
+}
+
 /** Returns a value that an invariant guarantees, such as the row of an INSERT ... RETURNING. */
 export function requireValue<Value>(value: Value | null | undefined, name: string): Value {
   if (value === undefined || value === null) {

@@ -101,6 +101,25 @@ describe('a supplier return', () => {
     });
   });
 
+  it('rounds cumulatively, so partial returns credit exactly what was paid', async () => {
+    const purchase = await shop.receive(3, '0.335');
+    const returnUnit = async () => (await shop.returnToSupplier(purchase, 1)).total;
+    expect([await returnUnit(), await returnUnit(), await returnUnit()]).toEqual([
+      '0.34',
+      '0.33',
+      '0.34',
+    ]);
+    expect([purchase.total, (await shop.getLedger()).balance]).toEqual(['1.01', '0.00']);
+  });
+
+  it('credits exactly what was paid when a correction comes between two returns', async () => {
+    const purchase = await shop.receive(2, '0.335');
+    await shop.returnToSupplier(purchase, 1);
+    await shop.correctCost(purchase, '0.124');
+    await shop.returnToSupplier(purchase, 1);
+    expect((await shop.getLedger()).balance).toBe('0.00');
+  });
+
   it('keeps 7.00 in place of 207.00, and reports a variance under no member', async () => {
     await shop.receive(100, '9');
     const purchase = await shop.receive(100, '5');

@@ -57,7 +57,8 @@ describe('changing a branch', () => {
   it('fixes the currency and blocks deletion once it has records, but archives', async () => {
     const {owner, branch, openShift} = await createBusinessFixture(testServer);
     const path = `/branches/${branch.id}`;
-    await openShift();
+    const shift = await openShift();
+    await owner.post(`/shifts/${shift.id}/close`, {countedCash: '0'});
     expect(await owner.send('PATCH', path, {currency: 'USD'})).toMatchObject(
       buildFieldErrors({
         currency: "This branch already has records in GBP, so its currency can't change",

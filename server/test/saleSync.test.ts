@@ -43,7 +43,7 @@ describe('a stock conflict', () => {
 
   it('is flagged without a shortfall when the sale took reserved stock', async () => {
     const pos = await createPosFixture(testServer, {qty: 3});
-    await pos.reserveStock(2);
+    await pos.reserveStock(pos.variant, 2);
     const [{sale}] = await pos.syncSales([pos.buildOfflineSale([{qty: 2}], PAYMENT)]);
     expect(sale).toMatchObject({reviewReasons: ['stock_conflict'], lines: [{shortfallQty: 0}]});
     expect(await pos.getStockLevel(pos.variant.id)).toMatchObject({qty: 1, reservedQty: 2});

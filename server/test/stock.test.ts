@@ -54,7 +54,7 @@ describe('an adjustment', () => {
 
   it('may take reserved stock, unlike a transfer or a supplier return', async () => {
     const purchase = await shop.receive(5, '5');
-    await shop.reserve(4);
+    await shop.reserveStock(shop.variant, 4);
     const transfer = await shop.owner.post('/transfers', shop.buildTransfer(2));
     await expect(shop.owner.post(`/transfers/${transfer.id}/send`)).rejects.toThrow(
       'exceeds availableQty 1',

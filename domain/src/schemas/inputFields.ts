@@ -32,7 +32,10 @@ function createNumberSchema<Output>(
   range: {scale: number; min: string; max: string},
   convert: (value: Decimal) => Output,
 ) {
-  return z.union([z.string(), z.number()]).transform((input, context) => {
+  const inputSchema = z
+    .union([z.string(), z.number()])
+    .describe(`A number from ${range.min} to ${range.max} with at most ${range.scale} decimals`);
+  return inputSchema.transform((input, context) => {
     const {value, error} = parseTypedNumber(input, range.scale);
     if (value?.gte(range.min) && value.lte(range.max)) {
       return convert(value);

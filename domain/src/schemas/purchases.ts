@@ -28,7 +28,7 @@ import {
 
 export const PURCHASE_STATUSES = ['draft', 'received'] as const;
 
-export const purchaseLineSchema = variantReferenceSchema.extend({
+const purchaseLineSchema = variantReferenceSchema.extend({
   id: uuidField,
   purchaseId: uuidField,
   productId: uuidField,
@@ -56,7 +56,7 @@ export const supplierReturnSchema = purchaseAmendmentSchema.extend({
 });
 export type SupplierReturn = z.infer<typeof supplierReturnSchema>;
 
-export const costCorrectionSchema = purchaseAmendmentSchema.extend({
+const costCorrectionSchema = purchaseAmendmentSchema.extend({
   /** The ledger entry: positive when the corrected costs are lower. */
   ledgerAmount: decimalField,
   lines: z.array(

@@ -42,7 +42,7 @@ export const REVIEW_REASONS = [
 ] as const;
 export type ReviewReason = (typeof REVIEW_REASONS)[number];
 
-export const saleLineSchema = variantReferenceSchema.extend({
+const saleLineSchema = variantReferenceSchema.extend({
   id: uuidField,
   saleId: uuidField,
   qty: z.int(),
@@ -139,6 +139,10 @@ export type CreateSaleInput = z.input<typeof createSaleSchema>;
 /** Each item is parsed with offlineSaleSchema on its own, so a malformed one blocks no other. */
 export const syncSalesSchema = z.object({
   sales: createArraySchema(z.unknown(), LIMITS.syncSaleCount, 'sales'),
+});
+
+export const documentedSyncSalesSchema = z.object({
+  sales: createArraySchema(offlineSaleSchema, LIMITS.syncSaleCount, 'sales'),
 });
 
 export const syncResultsSchema = z.object({

@@ -1,4 +1,14 @@
-import {and, eq, type GetColumnData, gte, lt, type Placeholder, type SQL, sql} from 'drizzle-orm';
+import {
+  and,
+  eq,
+  type GetColumnData,
+  gte,
+  lt,
+  not,
+  type Placeholder,
+  type SQL,
+  sql,
+} from 'drizzle-orm';
 import type {PgColumn} from 'drizzle-orm/pg-core';
 
 import {getDayStart} from '../localDate';
@@ -9,6 +19,14 @@ export function matchOptional<Column extends PgColumn>(
   value: GetColumnData<Column, 'raw'> | undefined,
 ): SQL | undefined {
   return value === undefined ? undefined : eq(column as PgColumn, value);
+}
+
+/** An optional boolean filter: condition, its negation, or no condition when flag is undefined. */
+export function matchOptionalFlag(condition: SQL, flag: boolean | undefined): SQL | undefined {
+  if (flag === undefined) {
+    return undefined;
+  }
+  return flag ? condition : not(condition);
 }
 
 /** Like inArray, but with one parameter for all values, so the statement can be prepared. */

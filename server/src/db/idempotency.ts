@@ -62,6 +62,17 @@ export async function claimIds(
   return new Map(storedKeys.map(key => [key.id, key.requestHash]));
 }
 
+/** The id of an entity that the server creates. It is claimed, so no client can create with it. */
+export async function claimGeneratedId(
+  tx: Transaction,
+  businessId: string,
+  entityName: string,
+): Promise<string> {
+  const key = buildIdempotencyKey(businessId, entityName, randomUUID(), null);
+  await insertKeys(tx, {keys: [key]});
+  return key.id;
+}
+
 /** Frees ids that this transaction claimed but did not use. */
 export async function releaseIds(tx: Transaction, ids: string[]): Promise<void> {
   if (ids.length > 0) {

@@ -11,7 +11,7 @@ import {authenticateStoreKey} from '../modules/business/authenticateStoreKey';
 export type RoutePermission =
   Permission | readonly Permission[] | 'owner' | 'member' | 'store_key' | 'public';
 
-export interface DeclaredRoute {
+interface DeclaredRoute {
   method: string;
   url: string;
   permission: RoutePermission;

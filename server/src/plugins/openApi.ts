@@ -8,6 +8,13 @@ import {z} from 'zod';
 import {version} from '../../package.json';
 import type {RoutePermission} from './authentication';
 
+declare module 'fastify' {
+  interface FastifySchema {
+    /** Replaces body in the document, for a route whose use case validates a part of the body. */
+    documentedBody?: z.ZodType;
+  }
+}
+
 const NO_CONTENT_RESPONSE = {204: z.null().describe('No content')};
 
 function describeAccess(permission: RoutePermission = 'public'): FastifySchema {
@@ -26,13 +33,14 @@ function describeAccess(permission: RoutePermission = 'public'): FastifySchema {
 }
 
 const transformRoute: SwaggerTransform = document => {
-  const {schema = {}, url, route} = document;
+  const {schema: {documentedBody, ...schema} = {}, url, route} = document;
   const successResponses = schema.response ?? NO_CONTENT_RESPONSE;
   return jsonSchemaTransform({
     ...document,
     schema: {
       ...describeAccess(route.config?.permission),
       ...schema,
+      body: documentedBody ?? schema.body,
       tags: url.split('/').slice(1, 2),
       response: {...successResponses, default: errorBodySchema.describe('Error')},
     },

@@ -59,6 +59,10 @@ it('has a row for every route, and documents every route of the API', async () =
     'GET /invite',
     'GET /reset-password',
   ]);
+  const syncBody = paths['/sales/sync'].post.requestBody.content['application/json'].schema;
+  expect(syncBody.properties.sales.items.properties.paidCash.description).toBe(
+    'A number from 0 to 9999999999.99 with at most 2 decimals',
+  );
   expect(paths['/online-orders/inbound'].post).toMatchObject({
     security: [{storeKey: []}],
     requestBody: {

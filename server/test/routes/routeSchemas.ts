@@ -1,4 +1,3 @@
-import {LIMITS, offlineSaleSchema, syncSalesSchema} from '@plumtill/domain';
 import type {FastifyInstance} from 'fastify';
 import {z} from 'zod';
 
@@ -7,14 +6,8 @@ export type JsonSchema = z.core.JSONSchema.BaseSchema;
 /** The JSON Schema of a route's body or query string. */
 export function getInputSchema(server: FastifyInstance, route: string): JsonSchema {
   const {schema} = server.declaredRoutes.find(({method, url}) => `${method} ${url}` === route);
-  const inputSchema = schema?.body ?? schema?.querystring ?? z.object({});
-  // The sync declares its items as unknown, because its use case parses each on its own.
-  const detailedSyncSchema = z.object({
-    sales: z.array(offlineSaleSchema).max(LIMITS.syncSaleCount),
-  });
-  return z.toJSONSchema(inputSchema === syncSalesSchema ? detailedSyncSchema : inputSchema, {
-    io: 'input',
-  });
+  const inputSchema = schema?.documentedBody ?? schema?.body ?? schema?.querystring ?? z.object({});
+  return z.toJSONSchema(inputSchema, {io: 'input'});
 }
 
 /** Paths such as "lines.0.variantId". */

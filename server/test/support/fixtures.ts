@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 
-import {type Role, ROLE_PERMISSIONS, type Session} from '@plumtill/domain';
+import {type Role, ROLE_PERMISSIONS, type Session, type Variant} from '@plumtill/domain';
 
 import {createSession} from '../../src/modules/auth/sessions';
 import {authUsers, members} from '../../src/modules/members/tables';
@@ -8,8 +8,6 @@ import {createTestClient} from './client';
 import type {TestServer} from './testServer';
 
 export const PASSWORD = 'correct horse battery';
-
-export type BusinessFixture = Awaited<ReturnType<typeof createBusinessFixture>>;
 
 export function generateEmail() {
   return `${randomUUID()}@example.com`;
@@ -102,6 +100,17 @@ export async function createBusinessFixture(testServer: TestServer, branchFields
     return {...createTestClient(testServer.server, {'x-store-key': key}), key};
   }
 
+  /** Returns the accepted online order that holds the reservation. */
+  async function reserveStock({sku, price}: Variant, qty: number) {
+    const store = await connectStore();
+    const order = await store.post('/online-orders/inbound', {
+      externalId: '1001',
+      customerName: 'Ada',
+      lines: [{sku, qty, unitPrice: price}],
+    });
+    return owner.post(`/online-orders/${order.id}/accept`);
+  }
+
   return {
     business,
     owner,
@@ -113,6 +122,7 @@ export async function createBusinessFixture(testServer: TestServer, branchFields
     receiveStock,
     getStockLevel,
     connectStore,
+    reserveStock,
     getLedger: (query = {}) => owner.get('/ledger', {branchId: branch.id, ...query}),
     openShift: (client = owner, openingFloat = '0') =>
       client.post('/shifts/open', {branchId: branch.id, openingFloat}),

@@ -68,20 +68,6 @@ export async function createInventoryFixture(testServer: TestServer) {
     },
     returnSale: (sale: Sale, qty: number) =>
       owner.post(`/sales/${sale.id}/return`, {lines: [{saleLineId: sale.lines[0].id, qty}]}),
-    async reserve(qty: number) {
-      const {key} = await owner.post('/business/store-key');
-      const response = await testServer.server.inject({
-        method: 'POST',
-        url: '/online-orders/inbound',
-        headers: {'x-store-key': key},
-        payload: {
-          externalId: '1001',
-          customerName: 'Ada',
-          lines: [{sku: variant.sku, qty, unitPrice: '10'}],
-        },
-      });
-      await owner.post(`/online-orders/${response.json().id}/accept`);
-    },
     getQty: async (warehouseId = warehouse.id) =>
       (await fixture.getStockLevel(variantId, warehouseId)).qty,
     getAvgCost: async () => (await owner.get(`/variants/${variantId}`)).avgCost,

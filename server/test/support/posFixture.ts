@@ -23,19 +23,8 @@ export async function createPosFixture(
     );
   }
 
-  async function reserveStock(qty: number) {
-    const store = await fixture.connectStore();
-    const order = await store.post('/online-orders/inbound', {
-      externalId: '1001',
-      customerName: 'Ada',
-      lines: [{sku: variant.sku, qty, unitPrice: variant.price}],
-    });
-    await owner.post(`/online-orders/${order.id}/accept`);
-  }
-
   return {
     ...fixture,
-    reserveStock,
     variant,
     shift,
     buildOfflineSale,

@@ -11,7 +11,7 @@ import {createTemporaryDatabase} from './database';
 
 export const START_TIME = '2027-03-10T12:00:00.000Z';
 
-export const TEST_ENVIRONMENT = {
+const TEST_ENVIRONMENT = {
   SMTP_URL: 'smtp://smtp.invalid',
   MAIL_FROM: 'till@example.com',
   PUBLIC_URL: 'https://till.example.com',

@@ -6,7 +6,9 @@ import type {MemberContext} from '../../context';
 import {runTransaction} from '../../db/database';
 import {hasRecords} from '../../db/references';
 import {ValidationError} from '../../errors';
+import {assertBranchArchivable} from './archivalChecks';
 import {getBranch} from './getBranch';
+import {lockBranch} from './lockBranch';
 import {branches} from './tables';
 import {updateHomeCurrency} from './updateHomeCurrency';
 
@@ -16,7 +18,11 @@ export function updateBranch(
   input: z.output<typeof updateBranchSchema>,
 ): Promise<Branch> {
   return runTransaction(db, async tx => {
-    const {currency} = await getBranch(tx, member, id);
+    const branch = await lockBranch(tx, member, id);
+    const {currency} = branch;
+    if (input.archived && !branch.archived) {
+      await assertBranchArchivable(tx, branch);
+    }
     if (input.currency && input.currency !== currency && (await hasRecords(tx, branches, id))) {
       throw new ValidationError(
         {currency: `This branch already has records in ${currency}, so its currency can't change`},

@@ -34,7 +34,7 @@ export function matchCategorySubtree(categoryIdColumn: PgColumn, rootId: string)
   ))`;
 }
 
-/** Serialises a business's tree edits: two moves that are each valid can form a cycle together. */
+/** Serializes a business's tree edits: two moves that are each valid can form a cycle together. */
 export async function lockCategoryTree(
   tx: Transaction,
   member: AuthenticatedMember,

@@ -1,5 +1,6 @@
 import {sql} from 'drizzle-orm';
 
+import {groupBy} from '../../collections';
 import type {AuthenticatedMember} from '../../context';
 import type {Executor} from '../../db/database';
 import {prepareSql} from '../../db/statements';
@@ -47,11 +48,6 @@ export function getCostStates(
 export function groupByVariant<Row extends {variantId: string}>(
   rows: readonly Row[],
 ): (variantId: string) => Row[] {
-  const groups = new Map<string, Row[]>();
-  for (const row of rows) {
-    const group = groups.get(row.variantId) ?? [];
-    group.push(row);
-    groups.set(row.variantId, group);
-  }
+  const groups = groupBy(rows, row => row.variantId);
   return variantId => groups.get(variantId) ?? [];
 }

@@ -1,11 +1,11 @@
-import {randomUUID} from 'node:crypto';
-
 import {calculateSaleTotals, type OnlineOrder, serializeAmount, toDecimal} from '@plumtill/domain';
 
 import type {MemberContext} from '../../context';
+import {claimGeneratedId} from '../../db/idempotency';
 import {assertBranchActive, getBranch} from '../branches/getBranch';
 import {appendLedgerEntries} from '../ledger/appendLedgerEntries';
 import {createSales} from '../sales/createSales';
+import {SALE_ENTITY_NAME} from '../sales/saleDraft';
 import {assertStockAvailable} from '../stock/stockWriter';
 import {releaseReservation} from './reservations';
 import {transitionOrder} from './transitionOrder';
@@ -19,7 +19,7 @@ export function fulfilOrder(context: MemberContext, id: string): Promise<OnlineO
       includeReserved: true,
     });
 
-    const saleId = randomUUID();
+    const saleId = await claimGeneratedId(tx, order.businessId, SALE_ENTITY_NAME);
     const totals = calculateSaleTotals(stock.lines, branch.taxRatePct);
     await createSales(tx, context, [
       {

@@ -4,12 +4,12 @@ import {
   type Page,
   PENDING_ORDER_STATUSES,
 } from '@plumtill/domain';
-import {and, inArray, not} from 'drizzle-orm';
+import {and, inArray} from 'drizzle-orm';
 import type {z} from 'zod';
 
 import {groupBy} from '../../collections';
 import type {MemberContext} from '../../context';
-import {matchOptional} from '../../db/conditions';
+import {matchOptional, matchOptionalFlag} from '../../db/conditions';
 import {defineKeyset} from '../../db/pagination';
 import {matchBranchScope} from '../branches/getBranch';
 import {selectOrderLines, selectOrders, serializeOrder} from './getOrder';
@@ -24,11 +24,10 @@ export async function listOrders(
   query: z.output<typeof onlineOrderQuerySchema>,
 ): Promise<Page<OnlineOrder>> {
   const {db} = context;
-  const pendingCondition = query.pending ? isPendingOrder : not(isPendingOrder);
   const condition = and(
     await matchBranchScope(context, onlineOrders, query.branchId),
     matchOptional(onlineOrders.status, query.status),
-    query.pending === undefined ? undefined : pendingCondition,
+    matchOptionalFlag(isPendingOrder, query.pending),
   );
   const {items, nextCursor} = await keyset.fetchPage(selectOrders(db), condition, query);
   const orderIds = items.map(order => order.id);

@@ -1,7 +1,7 @@
 import type {AuthenticatedMember, MemberContext} from '../../context';
 import type {Transaction} from '../../db/database';
 import {ConflictError, requireValue} from '../../errors';
-import {lockVariants} from '../stock/lockVariants';
+import {getLockedVariant, lockVariants} from '../stock/lockVariants';
 import {applyStockMoves, lockStockLevels, type NewStockMove} from '../stock/stockWriter';
 import {type OrderRow, selectOrderLines} from './getOrder';
 
@@ -22,7 +22,7 @@ export async function lockOrderStock(
   }
 
   const lines = orderLines.map(line => {
-    const variant = requireValue(variants.get(line.variantId ?? ''), 'locked variant');
+    const variant = getLockedVariant(variants, line.variantId ?? '');
     return {...line, variant, variantId: variant.variantId, warehouseId};
   });
   const stockLines = lines.filter(line => line.variant.trackStock || line.isReserved);

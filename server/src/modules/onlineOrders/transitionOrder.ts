@@ -3,7 +3,7 @@ import {eq} from 'drizzle-orm';
 
 import type {MemberContext} from '../../context';
 import {runTransaction, type Transaction} from '../../db/database';
-import {ConflictError} from '../../errors';
+import {assertStatus} from '../../errors';
 import {getOrder, getOrderRow, type OrderRow} from './getOrder';
 import {onlineOrders} from './tables';
 
@@ -19,14 +19,7 @@ export function transitionOrder(
 ): Promise<OnlineOrder> {
   return runTransaction(db, async tx => {
     const order = await getOrderRow(tx, member, id, 'no key update');
-    const {status} = order;
-    if (!expectedStatuses.includes(status)) {
-      throw new ConflictError(
-        'invalid_status',
-        `orderId ${id} has status ${status}, expected ${expectedStatuses.join(' or ')}`,
-        {status},
-      );
-    }
+    assertStatus('order', order, expectedStatuses);
     const changes = await applyTransition(tx, order);
     await tx.update(onlineOrders).set(changes).where(eq(onlineOrders.id, id));
     return getOrder(tx, member, id);

@@ -1,4 +1,4 @@
-import {and, eq} from 'drizzle-orm';
+import {and, eq, not} from 'drizzle-orm';
 
 import type {MemberContext} from '../../context';
 import {runTransaction} from '../../db/database';
@@ -12,12 +12,12 @@ export function deleteProduct({db, member}: MemberContext, id: string): Promise<
     await lockProduct(tx, member, id);
     const {rowCount} = await tx
       .delete(products)
-      .where(and(eq(products.id, id), products.trackStock));
+      .where(and(eq(products.id, id), products.trackStock, not(products.wasUntracked)));
     if (rowCount === 0) {
-      // It sells without stock, so a device may hold a queued sale of it that no row shows yet.
+      // It could be sold without stock, so a device may hold a queued sale that no row shows yet.
       throw new ConflictError(
         'has_records',
-        `productId ${id} tracks no stock and can only be archived`,
+        `productId ${id} has or had trackStock false and can only be archived`,
       );
     }
   });

@@ -33,6 +33,8 @@ export const products = pgTable(
     baseCost: amountColumn().notNull(),
     taxable: boolean().notNull(),
     trackStock: boolean().notNull().default(true),
+    /** True once an edit has replaced a trackStock of false. */
+    wasUntracked: boolean().notNull().default(false),
     /** Null for the business's home currency. */
     currency: char({length: 3}),
     attributes: json().$type<Attribute[]>().notNull(),

@@ -50,7 +50,11 @@ export function updateProduct(
 
     const [updatedRow] = await tx
       .update(products)
-      .set({...(await buildProductColumns(tx, member, product)), archived: product.archived})
+      .set({
+        ...(await buildProductColumns(tx, member, product)),
+        archived: product.archived,
+        wasUntracked: previous.wasUntracked || !previous.trackStock,
+      })
       .where(eq(products.id, id))
       .returning({currency: products.currency});
     if (updatedRow?.currency !== previous.currency && (await hasRecords(tx, products, id))) {

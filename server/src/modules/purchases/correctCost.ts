@@ -1,5 +1,5 @@
 import {
-  calculateCostTotal,
+  calculateSupplierCredit,
   type correctCostSchema,
   type Purchase,
   type PurchaseLine,
@@ -43,12 +43,7 @@ export async function correctCost(
       const correctedLinesById = new Map(correctedLines.map(line => [line.id, line]));
       const lines = purchase.lines.map(line => correctedLinesById.get(line.id) ?? line);
       const total = calculateCheckedTotal(lines, purchase.otherCharges);
-      // The difference of two rounded totals, so the purchase's entries sum to its new total.
-      const ledgerAmount = serializeAmount(
-        calculateCostTotal(excludeReturnedQty(purchase.lines)).minus(
-          calculateCostTotal(excludeReturnedQty(lines)),
-        ),
-      );
+      const ledgerAmount = serializeAmount(calculateSupplierCredit(purchase.lines, correctedLines));
 
       const variantIds = correctedLines.map(line => line.variantId);
       await lockVariants(tx, member, variantIds, 'no key update');

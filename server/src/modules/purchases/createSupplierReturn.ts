@@ -1,7 +1,6 @@
 import {
-  calculateCostTotal,
+  calculateSupplierCredit,
   type createSupplierReturnSchema,
-  type PurchaseLine,
   serializeAmount,
   type SupplierReturn,
 } from '@plumtill/domain';
@@ -9,25 +8,14 @@ import type {z} from 'zod';
 
 import type {MemberContext} from '../../context';
 import {createIdempotently, type Creation} from '../../db/idempotency';
-import {ConflictError, requireValue} from '../../errors';
+import {requireValue} from '../../errors';
 import {applyCostLines} from '../costs/costWriter';
+import {assertReturnable} from '../stock/documentLines';
 import {lockVariants} from '../stock/lockVariants';
 import {assertStockAvailable, lockStockLevels} from '../stock/stockWriter';
 import {getPurchase, lockPurchase, matchPurchaseLines} from './getPurchase';
 import {postPurchase, updatePurchaseLines} from './purchaseWriter';
 import {supplierReturns} from './tables';
-
-function assertReturnable(line: PurchaseLine, requestedQty: number): void {
-  const {variantId, productName, attrs} = line;
-  const returnableQty = line.qty - line.returnedQty;
-  if (requestedQty > returnableQty) {
-    throw new ConflictError(
-      'return_qty_exceeded',
-      `requestedQty ${requestedQty} exceeds returnableQty ${returnableQty} for purchaseLineId ${line.id}`,
-      {variantId, productName, attrs, requestedQty, returnableQty},
-    );
-  }
-}
 
 export function createSupplierReturn(
   context: MemberContext,
@@ -62,12 +50,16 @@ export function createSupplierReturn(
         lines,
       );
 
+      const updatedLines = matches.map(({line, input}) => ({
+        ...line,
+        returnedQty: line.returnedQty + input.qty,
+      }));
       const supplierReturn = {
         id,
         purchaseId,
         reason,
         costVariance,
-        total: serializeAmount(calculateCostTotal(lines)),
+        total: serializeAmount(calculateSupplierCredit(purchase.lines, updatedLines)),
         lines: lines.map(line => ({
           purchaseLineId: line.id,
           qty: line.qty,
@@ -78,12 +70,7 @@ export function createSupplierReturn(
       await tx
         .insert(supplierReturns)
         .values({...supplierReturn, businessId: member.businessId, memberId: member.id});
-      await updatePurchaseLines(tx, {
-        lines: matches.map(({line, input}) => ({
-          ...line,
-          returnedQty: line.returnedQty + input.qty,
-        })),
-      });
+      await updatePurchaseLines(tx, {lines: updatedLines});
       await postPurchase(tx, context, purchase, {
         movedLines: lines.map(line => ({...line, qty: -line.qty})),
         ledgerAmount: supplierReturn.total,

@@ -14,7 +14,8 @@ import {buildSearchText} from '../../db/search';
 import {buildInsert} from '../../db/unnest';
 import {lockLineVariants} from '../stock/documentLines';
 import {assertVariantActive} from '../stock/lockVariants';
-import {assertWarehouseActive, getWarehouse} from '../warehouses/getWarehouse';
+import {assertWarehouseActive} from '../warehouses/activeWarehouse';
+import {getWarehouse} from '../warehouses/getWarehouse';
 import {getPurchase, lockPurchase} from './getPurchase';
 import {calculateCheckedTotal} from './purchaseWriter';
 import {purchaseLines, purchases} from './tables';
@@ -60,7 +61,7 @@ async function saveDraft(
 ): Promise<Purchase> {
   const {member} = context;
   const warehouse = await getWarehouse(tx, member, input.warehouseId, 'warehouseId');
-  assertWarehouseActive(warehouse, 'warehouseId');
+  await assertWarehouseActive(tx, warehouse, 'warehouseId');
   const variants = await lockLineVariants(tx, member, input.lines, warehouse.currency);
   variants.forEach(assertVariantActive);
   await writeDraft(tx, context, {...input, id, branchId: warehouse.branchId});

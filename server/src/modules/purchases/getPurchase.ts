@@ -6,7 +6,7 @@ import {assertBranchAccess} from '../../access';
 import type {AuthenticatedMember} from '../../context';
 import type {Executor, Transaction} from '../../db/database';
 import {type Placeholders, prepareQuery} from '../../db/statements';
-import {ConflictError, createUnknownIdError} from '../../errors';
+import {assertStatus, ConflictError, createUnknownIdError} from '../../errors';
 import {members} from '../members/tables';
 import {products, variants} from '../products/tables';
 import {assertDistinctLines, VARIANT_REFERENCE_COLUMNS} from '../stock/documentLines';
@@ -109,13 +109,10 @@ export async function lockPurchase(
   expectedStatus: Purchase['status'],
 ): Promise<LockedPurchase> {
   const purchase = requireAccessibleRow(member, id, await selectPurchaseForUpdate(tx, {id}));
-  const {status} = purchase;
-  if (status !== expectedStatus) {
-    const message = `purchaseId ${id} has status ${status}, expected ${expectedStatus}`;
-    throw status === 'received'
-      ? new ConflictError('already_received', message)
-      : new ConflictError('invalid_status', message, {status});
+  if (purchase.status === 'received' && expectedStatus === 'draft') {
+    throw new ConflictError('already_received', `purchaseId ${id} has status received`);
   }
+  assertStatus('purchase', purchase, [expectedStatus]);
   const [warehouse, lines] = await Promise.all([
     getWarehouse(tx, member, purchase.warehouseId),
     selectLines(tx, {id}),

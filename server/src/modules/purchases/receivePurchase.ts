@@ -1,5 +1,3 @@
-import {randomUUID} from 'node:crypto';
-
 import {
   type Purchase,
   type PurchaseLine,
@@ -12,11 +10,12 @@ import type {z} from 'zod';
 
 import type {MemberContext} from '../../context';
 import {runTransaction, type Transaction} from '../../db/database';
+import {claimGeneratedId} from '../../db/idempotency';
 import {applyCostLines} from '../costs/costWriter';
 import {assertTracksStock} from '../stock/documentLines';
 import {assertVariantActive, getLockedVariant, lockVariants} from '../stock/lockVariants';
 import {lockStockLevels} from '../stock/stockWriter';
-import {assertWarehouseActive} from '../warehouses/getWarehouse';
+import {assertWarehouseActive} from '../warehouses/activeWarehouse';
 import {writeDraft} from './drafts';
 import {type LockedPurchase, lockPurchase, matchPurchaseLines} from './getPurchase';
 import {calculateCheckedTotal, postPurchase, updatePurchaseLines} from './purchaseWriter';
@@ -35,7 +34,7 @@ async function createBackorder(
   if (lines.length === 0) {
     return null;
   }
-  const id = randomUUID();
+  const id = await claimGeneratedId(tx, context.member.businessId, 'purchase');
   const header = {id, backorderOfId, branchId, warehouseId, supplierName, otherCharges: '0.00'};
   await writeDraft(tx, context, {...header, lines});
   return id;
@@ -50,7 +49,7 @@ export function receivePurchase(
   return runTransaction(db, async tx => {
     const purchase = await lockPurchase(tx, member, id, 'draft');
     const {warehouseId} = purchase;
-    assertWarehouseActive(purchase.warehouse, 'root');
+    await assertWarehouseActive(tx, purchase.warehouse, 'root');
     const checkedLines = new Map(
       matchPurchaseLines(purchase, receipt.lines ?? []).map(({line, input}) => [
         line.id,

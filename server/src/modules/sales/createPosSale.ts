@@ -7,14 +7,13 @@ import type {Transaction} from '../../db/database';
 import {createIdempotently, type Creation} from '../../db/idempotency';
 import {assertBusinessRow} from '../../db/tenancy';
 import {ConflictError, requireValue} from '../../errors';
-import {assertBranchActive} from '../branches/getBranch';
 import {createShiftNotOpenError, type LockedShift, lockOwnOpenShift} from '../shifts/lockShifts';
 import {shifts} from '../shifts/tables';
 import {
   assertVariantActive,
   getLineVariant,
   type LockedVariants,
-  lockVariants,
+  lockSoldVariants,
 } from '../stock/lockVariants';
 import {assertStockAvailable, lockStockLevels} from '../stock/stockWriter';
 import {createSales} from './createSales';
@@ -68,14 +67,13 @@ async function insertPosSale(
   const variantIds = input.lines.map(line => line.variantId);
   const [shift, variants] = await Promise.all([
     lockOwnOpenShift(tx, member, input.branchId),
-    lockVariants(tx, member, variantIds, 'share'),
+    lockSoldVariants(tx, member, variantIds),
   ]);
   if (input.shiftId && input.shiftId !== shift.id) {
     await assertBusinessRow(tx, member, shifts, 'shift', input.shiftId, 'shiftId');
     throw createShiftNotOpenError(input.shiftId);
   }
   const {branch} = shift;
-  assertBranchActive(branch);
 
   const lines = priceLines(input, branch, variants);
   const draft: SaleDraft = {

@@ -18,9 +18,9 @@ import {
   lockOpenShift,
   lockOwnOpenShift,
 } from '../shifts/lockShifts';
-import {type LockedVariants, lockVariants} from '../stock/lockVariants';
+import {getLockedVariant, type LockedVariants, lockVariants} from '../stock/lockVariants';
 import {applyStockMoves, lockStockLevels} from '../stock/stockWriter';
-import {getWarehouse} from '../warehouses/getWarehouse';
+import {lockActiveWarehouse} from '../warehouses/activeWarehouse';
 import {getSale, lockSale, type SaleLineRow, type SaleRow, selectSaleLines} from './getSale';
 import {planSaleReturn, type SaleReturnInput, type SaleReturnPlan} from './planSaleReturn';
 import {listSaleReturns} from './saleAmendments';
@@ -105,7 +105,7 @@ function buildReturnRollups(
     variantTotals: plan.lines.map(({saleLine: {variantId}, qty, net}) => ({
       ...key,
       variantId,
-      productId: requireValue(variants.get(variantId), 'locked variant').productId,
+      productId: getLockedVariant(variants, variantId).productId,
       qtySold: -qty,
       netSales: serializeAmount(net.neg()),
     })),
@@ -135,8 +135,8 @@ async function insertSaleReturn(
     assertCashAvailable(shift, plan.refundCash);
   }
 
-  const warehouse = await getWarehouse(tx, member, sale.warehouseId);
-  const warehouseId = warehouse.archived ? shift.salesWarehouseId : warehouse.id;
+  const isWarehouseActive = await lockActiveWarehouse(tx, sale.warehouseId);
+  const warehouseId = isWarehouseActive ? sale.warehouseId : shift.salesWarehouseId;
   await restockGoods(tx, context, {id: saleId, warehouseId}, variants, plan);
 
   const saleReturn = {

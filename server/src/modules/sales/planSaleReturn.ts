@@ -10,7 +10,8 @@ import {
 import type {z} from 'zod';
 
 import {groupBy} from '../../collections';
-import {ConflictError, ValidationError} from '../../errors';
+import {ValidationError} from '../../errors';
+import {assertReturnable} from '../stock/documentLines';
 import type {SaleLineRow, SaleRow} from './getSale';
 
 export type SaleReturnInput = z.output<typeof createSaleReturnSchema>;
@@ -42,17 +43,9 @@ function applyReturnLines(
 ): SaleLineRow[] {
   const returnLinesById = groupBy(returnLines, line => line.saleLineId);
   return sale.lines.map(saleLine => {
-    const {id, variantId, productName, attrs} = saleLine;
-    const lines = returnLinesById.get(id) ?? [];
+    const lines = returnLinesById.get(saleLine.id) ?? [];
     const requestedQty = sumQty(lines);
-    const returnableQty = saleLine.qty - saleLine.returnedQty;
-    if (requestedQty > returnableQty) {
-      throw new ConflictError(
-        'return_qty_exceeded',
-        `requestedQty ${requestedQty} exceeds returnableQty ${returnableQty} for saleLineId ${id}`,
-        {variantId, productName, attrs, requestedQty, returnableQty},
-      );
-    }
+    assertReturnable(saleLine, requestedQty);
     return {
       ...saleLine,
       returnedQty: saleLine.returnedQty + requestedQty,

@@ -3,6 +3,7 @@ import {
   createPageSchema,
   createSaleReturnSchema,
   createSaleSchema,
+  documentedSyncSalesSchema,
   idParamsSchema,
   reviewSaleSchema,
   saleQuerySchema,
@@ -54,7 +55,11 @@ export const saleRoutes: FastifyPluginCallbackZod = (server, _options, done) => 
     '/sales/sync',
     {
       config: {permission: 'member'},
-      schema: {body: syncSalesSchema, response: {200: syncResultsSchema}},
+      schema: {
+        body: syncSalesSchema,
+        documentedBody: documentedSyncSalesSchema,
+        response: {200: syncResultsSchema},
+      },
     },
     async request => ({results: await syncSales(request.context, request.body.sales)}),
   );

@@ -15,7 +15,7 @@ import {
 import {convertZodError, HttpError} from '../../errors';
 import {members} from '../members/tables';
 import {lockShifts} from '../shifts/lockShifts';
-import {lockVariants} from '../stock/lockVariants';
+import {lockSoldVariants} from '../stock/lockVariants';
 import {lockStockLevels} from '../stock/stockWriter';
 import {createSales} from './createSales';
 import {loadSales} from './getSale';
@@ -61,7 +61,7 @@ async function lockReferences(
   const variantIds = inputs.flatMap(input => input.lines.map(line => line.variantId));
   const [shifts, variants] = await Promise.all([
     lockShifts(tx, member, shiftIds),
-    lockVariants(tx, member, variantIds, 'share'),
+    lockSoldVariants(tx, member, variantIds),
   ]);
   const sellerIds = [...shifts.values()].map(shift => shift.memberId);
   const sellers = await tx.select().from(members).where(matchAny(members.id, sellerIds));

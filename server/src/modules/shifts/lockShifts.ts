@@ -14,7 +14,7 @@ import {warehouses} from '../warehouses/tables';
 import {matchOpenShift, type OpenShiftParams} from './getShift';
 import {shifts} from './tables';
 
-/** A branch with shifts always has a default sales warehouse. */
+/** A branch with shifts always has a default sales warehouse, and is active while one is open. */
 function selectShiftsForUpdate(db: Executor, condition: SQL | undefined) {
   return db
     .select({
@@ -34,7 +34,6 @@ function selectShiftsForUpdate(db: Executor, condition: SQL | undefined) {
         currency: branches.currency,
         taxRatePct: branches.taxRatePct,
         timeZone: branches.timeZone,
-        archived: branches.archived,
       },
     })
     .from(shifts)

@@ -5,7 +5,8 @@ import type {z} from 'zod';
 import type {MemberContext} from '../../context';
 import {createIdempotently, type Creation} from '../../db/idempotency';
 import {ConflictError} from '../../errors';
-import {assertBranchActive, getBranch} from '../branches/getBranch';
+import {assertBranchActive} from '../branches/getBranch';
+import {lockBranch} from '../branches/lockBranch';
 import {getSalesWarehouseId} from '../warehouses/getWarehouse';
 import {getShift} from './getShift';
 import {shifts} from './tables';
@@ -21,7 +22,7 @@ export function openShift(
     content: [member.id, input],
     load: (tx, id) => getShift(tx, member, id),
     create: async (tx, id) => {
-      assertBranchActive(await getBranch(tx, member, input.branchId, 'branchId'));
+      assertBranchActive(await lockBranch(tx, member, input.branchId, 'branchId'));
       await getSalesWarehouseId(tx, input.branchId);
       // The update changes nothing; it makes the statement return the shift that is already open.
       const [shift] = await tx

@@ -6,7 +6,8 @@ import type {MemberContext} from '../../context';
 import type {Transaction} from '../../db/database';
 import {createIdempotently, type Creation} from '../../db/idempotency';
 import {requireValue} from '../../errors';
-import {assertWarehouseActive, getWarehouse} from '../warehouses/getWarehouse';
+import {assertWarehouseActive} from '../warehouses/activeWarehouse';
+import {getWarehouse} from '../warehouses/getWarehouse';
 import {assertDistinctLines, assertTracksStock, lockLineVariants} from './documentLines';
 import {getFieldVariant, getLockedVariant, type LockedVariant, lockVariants} from './lockVariants';
 import {applyStockMoves, assertStockAvailable, lockStockLevels} from './stockWriter';
@@ -36,7 +37,7 @@ function createAdjustment(
     },
     create: async (tx, id) => {
       const warehouse = await getWarehouse(tx, member, warehouseId, 'warehouseId');
-      assertWarehouseActive(warehouse, 'warehouseId');
+      await assertWarehouseActive(tx, warehouse, 'warehouseId');
       const moves = (await resolveDeltas(tx, warehouse.currency))
         .filter(({delta}) => delta !== 0)
         .map(({variant: {variantId, avgCost}, delta}) => ({
@@ -59,7 +60,7 @@ function createAdjustment(
   });
 }
 
-/** May take reserved stock, because it records what has already happened on the shelf. */
+/** May take reserved stock, because it records a change of physical stock that already happened. */
 export function adjustStock(
   context: MemberContext,
   input: z.output<typeof adjustStockSchema>,

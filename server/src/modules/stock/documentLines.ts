@@ -1,10 +1,15 @@
-import {formatVariantName, type LinePreview, PREVIEW_LINE_COUNT} from '@plumtill/domain';
+import {
+  formatVariantName,
+  type LinePreview,
+  PREVIEW_LINE_COUNT,
+  type VariantReference,
+} from '@plumtill/domain';
 import {sql} from 'drizzle-orm';
 import type {PgColumn} from 'drizzle-orm/pg-core';
 
 import type {AuthenticatedMember} from '../../context';
 import type {Transaction} from '../../db/database';
-import {ValidationError} from '../../errors';
+import {ConflictError, ValidationError} from '../../errors';
 import {products, variants} from '../products/tables';
 import {
   getLineVariant,
@@ -61,6 +66,22 @@ export function assertDistinctLines<Field extends string>(
     }
     seenIds.add(line[field]);
   });
+}
+
+/** 409 when requestedQty exceeds what is left to return of a sale line or a purchase line. */
+export function assertReturnable(
+  line: VariantReference & {id: string; qty: number; returnedQty: number},
+  requestedQty: number,
+): void {
+  const {id, variantId, productName, attrs} = line;
+  const returnableQty = line.qty - line.returnedQty;
+  if (requestedQty > returnableQty) {
+    throw new ConflictError(
+      'return_qty_exceeded',
+      `requestedQty ${requestedQty} exceeds returnableQty ${returnableQty} for line id ${id}`,
+      {variantId, productName, attrs, requestedQty, returnableQty},
+    );
+  }
 }
 
 /** The LinePreview fields of a list with joins. foreignKey links a line to its documentId. */

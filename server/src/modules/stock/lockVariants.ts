@@ -3,7 +3,7 @@ import {and, eq, sql} from 'drizzle-orm';
 import type {AuthenticatedMember} from '../../context';
 import {matchAny, matchWithoutIndex} from '../../db/conditions';
 import type {Transaction} from '../../db/database';
-import {type Placeholders, prepareQuery} from '../../db/statements';
+import {type Placeholders, prepareQuery, prepareSql} from '../../db/statements';
 import {ConflictError, createUnknownIdError, requireValue, ValidationError} from '../../errors';
 import {businesses} from '../business/tables';
 import {products, variants} from '../products/tables';
@@ -11,8 +11,19 @@ import {products, variants} from '../products/tables';
 /** `no key update` before a change of avgCost, `share` before any other stock move. */
 type VariantLockMode = 'share' | 'no key update';
 
+type LockParams = {businessId: string; variantIds: string[]};
+
+function matchVariants({businessId, variantIds}: Placeholders<LockParams>) {
+  return and(matchAny(variants.id, variantIds), matchWithoutIndex(variants.businessId, businessId));
+}
+
 function prepareVariantLock(mode: VariantLockMode) {
-  return prepareQuery((db, params: Placeholders<{businessId: string; variantIds: string[]}>) =>
+  const acquireLocks = prepareSql<LockParams>(
+    params => sql`select count(*) from (
+      select from variants where ${matchVariants(params)} order by id for ${sql.raw(mode)}
+    ) as locked_variants`,
+  );
+  const selectLockedRows = prepareQuery((db, params: Placeholders<LockParams>) =>
     db
       .select({
         variantId: variants.id,
@@ -31,15 +42,11 @@ function prepareVariantLock(mode: VariantLockMode) {
       .from(variants)
       .innerJoin(products, eq(products.id, variants.productId))
       .innerJoin(businesses, eq(businesses.id, variants.businessId))
-      .where(
-        and(
-          matchAny(variants.id, params.variantIds),
-          matchWithoutIndex(variants.businessId, params.businessId),
-        ),
-      )
+      .where(matchVariants(params))
       .orderBy(variants.id)
       .for(mode, {of: variants}),
   );
+  return {acquireLocks, selectLockedRows};
 }
 
 const VARIANT_LOCKS = {
@@ -47,18 +54,36 @@ const VARIANT_LOCKS = {
   'no key update': prepareVariantLock('no key update'),
 };
 
-export type LockedVariant = Awaited<ReturnType<typeof VARIANT_LOCKS.share>>[number];
+export type LockedVariant = Awaited<
+  ReturnType<typeof VARIANT_LOCKS.share.selectLockedRows>
+>[number];
 export type LockedVariants = ReadonlyMap<string, LockedVariant>;
+
+function indexVariants(rows: LockedVariant[]): LockedVariants {
+  return new Map(rows.map(row => [row.variantId, row]));
+}
 
 /** Returns the variants by id, without unknown ids and those of other businesses. */
 export async function lockVariants(
   tx: Transaction,
-  member: AuthenticatedMember,
+  {businessId}: AuthenticatedMember,
   variantIds: string[],
   mode: VariantLockMode,
 ): Promise<LockedVariants> {
-  const rows = await VARIANT_LOCKS[mode](tx, {businessId: member.businessId, variantIds});
-  return new Map(rows.map(row => [row.variantId, row]));
+  // A statement that waited for a product edit still reads the product as it was before the edit.
+  const {acquireLocks, selectLockedRows} = VARIANT_LOCKS[mode];
+  const params = {businessId, variantIds};
+  const [, rows] = await Promise.all([acquireLocks(tx, params), selectLockedRows(tx, params)]);
+  return indexVariants(rows);
+}
+
+/** lockVariants in one statement: a sale adds no stock, so it may count as made before the edit. */
+export async function lockSoldVariants(
+  tx: Transaction,
+  {businessId}: AuthenticatedMember,
+  variantIds: string[],
+): Promise<LockedVariants> {
+  return indexVariants(await VARIANT_LOCKS.share.selectLockedRows(tx, {businessId, variantIds}));
 }
 
 /** For an id that is known to be valid, such as that of a stored line. */

@@ -9,11 +9,8 @@ import {buildInsert} from '../../db/unnest';
 import {ValidationError} from '../../errors';
 import {lockLineVariants} from '../stock/documentLines';
 import type {LockedVariants} from '../stock/lockVariants';
-import {
-  assertWarehouseActive,
-  getBusinessWarehouse,
-  getWarehouse,
-} from '../warehouses/getWarehouse';
+import {assertWarehouseActive} from '../warehouses/activeWarehouse';
+import {getBusinessWarehouse, getWarehouse} from '../warehouses/getWarehouse';
 import {getTransfer, lockTransfer} from './getTransfer';
 import {transferLines, transfers} from './tables';
 
@@ -27,8 +24,8 @@ export async function validateDraft(
 ): Promise<LockedVariants> {
   const source = await getWarehouse(tx, member, draft.fromWarehouseId, 'fromWarehouseId');
   const destination = await getBusinessWarehouse(tx, member, draft.toWarehouseId, 'toWarehouseId');
-  assertWarehouseActive(source, 'fromWarehouseId');
-  assertWarehouseActive(destination, 'toWarehouseId');
+  await assertWarehouseActive(tx, source, 'fromWarehouseId');
+  await assertWarehouseActive(tx, destination, 'toWarehouseId');
   if (destination.currency !== source.currency) {
     throw new ValidationError(
       {

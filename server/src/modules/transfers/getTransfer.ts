@@ -5,7 +5,7 @@ import {alias} from 'drizzle-orm/pg-core';
 import {assertBranchAccess} from '../../access';
 import type {AuthenticatedMember} from '../../context';
 import type {Executor, Transaction} from '../../db/database';
-import {ConflictError, createUnknownIdError} from '../../errors';
+import {assertStatus, createUnknownIdError} from '../../errors';
 import {branches} from '../branches/tables';
 import {members} from '../members/tables';
 import {products, variants} from '../products/tables';
@@ -77,13 +77,6 @@ export async function lockTransfer(
     .for('no key update');
   const transfer = await getTransfer(tx, member, id);
   assertBranchAccess(member, transfer[branchField]);
-  const {status} = transfer;
-  if (!statuses.includes(status)) {
-    throw new ConflictError(
-      'invalid_status',
-      `transferId ${id} has status ${status}, expected ${statuses.join(' or ')}`,
-      {status},
-    );
-  }
+  assertStatus('transfer', transfer, statuses);
   return transfer;
 }

@@ -3,7 +3,7 @@ import {and, eq, inArray, not, or} from 'drizzle-orm';
 import type {z} from 'zod';
 
 import type {MemberContext} from '../../context';
-import {matchOptional} from '../../db/conditions';
+import {matchOptional, matchOptionalFlag} from '../../db/conditions';
 import {defineKeyset, type PageRequest} from '../../db/pagination';
 import {matchBranchScope} from '../branches/getBranch';
 import {branches} from '../branches/tables';
@@ -21,7 +21,6 @@ export async function listTransfers(
   context: MemberContext,
   query: z.output<typeof transferQuerySchema>,
 ): Promise<Page<TransferSummary>> {
-  const pendingCondition = query.pending ? isPendingTransfer : not(isPendingTransfer);
   const condition = and(
     eq(transfers.businessId, context.member.businessId),
     or(
@@ -29,7 +28,7 @@ export async function listTransfers(
       await matchBranchScope(context, toWarehouses, query.branchId),
     ),
     matchOptional(transfers.status, query.status),
-    query.pending === undefined ? undefined : pendingCondition,
+    matchOptionalFlag(isPendingTransfer, query.pending),
   );
   return transferKeyset.fetchPage(selectTransfers(context.db), condition, query);
 }

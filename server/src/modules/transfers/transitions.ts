@@ -5,7 +5,8 @@ import type {MemberContext} from '../../context';
 import {runTransaction, type Transaction} from '../../db/database';
 import {getLockedVariant, type LockedVariants, lockVariants} from '../stock/lockVariants';
 import {applyStockMoves, assertStockAvailable, lockStockLevels} from '../stock/stockWriter';
-import {assertWarehouseActive, getWarehouse} from '../warehouses/getWarehouse';
+import {assertWarehouseActive} from '../warehouses/activeWarehouse';
+import {getWarehouse} from '../warehouses/getWarehouse';
 import {validateDraft} from './drafts';
 import {lockTransfer} from './getTransfer';
 import {transfers} from './tables';
@@ -40,7 +41,7 @@ async function moveStockInto(
   transfer: Transfer,
   warehouseId: string,
 ): Promise<void> {
-  assertWarehouseActive(await getWarehouse(tx, context.member, warehouseId), 'root');
+  await assertWarehouseActive(tx, await getWarehouse(tx, context.member, warehouseId), 'root');
   const variantIds = transfer.lines.map(line => line.variantId);
   const variants = await lockVariants(tx, context.member, variantIds, 'share');
   await moveStock(tx, context, transfer, variants, {kind: 'transfer_in', warehouseId});

@@ -3,8 +3,9 @@ import type {z} from 'zod';
 
 import type {MemberContext} from '../../context';
 import {createIdempotently, type Creation} from '../../db/idempotency';
-import {assertBranchActive, getBranch} from '../branches/getBranch';
-import {lockBranchWarehouses, setDefaultSalesWarehouse} from './defaultSalesWarehouse';
+import {assertBranchActive} from '../branches/getBranch';
+import {lockBranch} from '../branches/lockBranch';
+import {listBranchWarehouses, setDefaultSalesWarehouse} from './defaultSalesWarehouse';
 import {getWarehouse} from './getWarehouse';
 import {warehouses} from './tables';
 
@@ -20,8 +21,8 @@ export function createWarehouse(
     content: input,
     load: (tx, id) => getWarehouse(tx, member, id),
     create: async (tx, id) => {
-      assertBranchActive(await getBranch(tx, member, branchId, 'branchId'));
-      const siblings = await lockBranchWarehouses(tx, branchId);
+      assertBranchActive(await lockBranch(tx, member, branchId, 'branchId'));
+      const siblings = await listBranchWarehouses(tx, branchId);
       await tx
         .insert(warehouses)
         .values({id, businessId: member.businessId, branchId, name, isDefaultSales: false});

@@ -2,13 +2,11 @@ import {eq} from 'drizzle-orm';
 
 import type {AuthenticatedMember} from '../../context';
 import type {Transaction} from '../../db/database';
-import {branches} from '../branches/tables';
+import {lockBranch} from '../branches/lockBranch';
 import {getWarehouse} from './getWarehouse';
 import {warehouses} from './tables';
 
-/** Serializes changes to the warehouses of a branch, so exactly one stays the default. */
-export async function lockBranchWarehouses(tx: Transaction, branchId: string) {
-  await tx.select().from(branches).where(eq(branches.id, branchId)).for('no key update');
+export function listBranchWarehouses(tx: Transaction, branchId: string) {
   return tx
     .select()
     .from(warehouses)
@@ -16,9 +14,11 @@ export async function lockBranchWarehouses(tx: Transaction, branchId: string) {
     .orderBy(warehouses.sequence);
 }
 
+/** Locks the branch, so exactly one of its warehouses stays the default. */
 export async function lockWarehouse(tx: Transaction, member: AuthenticatedMember, id: string) {
   const {branchId} = await getWarehouse(tx, member, id);
-  const branchWarehouses = await lockBranchWarehouses(tx, branchId);
+  await lockBranch(tx, member, branchId);
+  const branchWarehouses = await listBranchWarehouses(tx, branchId);
   const warehouse = await getWarehouse(tx, member, id);
   return {warehouse, siblings: branchWarehouses.filter(sibling => sibling.id !== id)};
 }

@@ -4,8 +4,7 @@ import {assertBranchAccess} from '../../access';
 import type {AuthenticatedMember} from '../../context';
 import type {Executor} from '../../db/database';
 import {type Placeholders, prepareQuery} from '../../db/statements';
-import {ConflictError, createUnknownIdError, ValidationError} from '../../errors';
-import {assertBranchActive} from '../branches/getBranch';
+import {ConflictError, createUnknownIdError} from '../../errors';
 import {branches} from '../branches/tables';
 import {warehouses} from './tables';
 
@@ -61,24 +60,10 @@ export async function getWarehouse(
   return warehouse;
 }
 
-export function assertWarehouseActive(warehouse: WarehouseRow, fieldPath: string): void {
-  assertBranchActive({id: warehouse.branchId, archived: warehouse.branchArchived});
-  if (warehouse.archived) {
-    throw new ValidationError(
-      {[fieldPath]: `${warehouse.name} is archived`},
-      `warehouseId ${warehouse.id} is archived`,
-    );
-  }
-}
-
-export function createNoSalesWarehouseError(branchId: string) {
-  return new ConflictError('no_sales_warehouse', `branchId ${branchId} has no sales warehouse`);
-}
-
 export async function getSalesWarehouseId(db: Executor, branchId: string): Promise<string> {
   const [warehouse] = await selectSalesWarehouse(db, {branchId});
   if (!warehouse) {
-    throw createNoSalesWarehouseError(branchId);
+    throw new ConflictError('no_sales_warehouse', `branchId ${branchId} has no sales warehouse`);
   }
   return warehouse.id;
 }

@@ -5,6 +5,7 @@ import type {z} from 'zod';
 import type {MemberContext} from '../../context';
 import {runTransaction, type Transaction} from '../../db/database';
 import {ConflictError, ValidationError} from '../../errors';
+import {assertNoSentTransfers} from '../branches/archivalChecks';
 import {stockLevels} from '../stock/tables';
 import {lockWarehouse, setDefaultSalesWarehouse} from './defaultSalesWarehouse';
 import {getWarehouse} from './getWarehouse';
@@ -35,7 +36,10 @@ export function updateWarehouse(
       throw new ValidationError({isDefaultSales: 'Restore this warehouse before selling from it'});
     }
     if (archived && !warehouse.archived) {
+      // Waits for the transactions that have called lockActiveWarehouse, and blocks later ones.
+      await tx.select().from(warehouses).where(eq(warehouses.id, id)).for('update');
       await assertWarehouseEmpty(tx, id);
+      await assertNoSentTransfers(tx, member.businessId, eq(warehouses.id, id));
     }
     await tx.update(warehouses).set({name, archived}).where(eq(warehouses.id, id));
     if (isDefaultSales || (!archived && !siblings.some(sibling => sibling.isDefaultSales))) {
