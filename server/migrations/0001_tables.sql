@@ -515,6 +515,7 @@ CREATE TABLE "warehouses" (
 	"name" text NOT NULL,
 	"is_default_sales" boolean NOT NULL,
 	"archived" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "warehouses_branch_unique" UNIQUE("branch_id","id"),
 	CONSTRAINT "warehouses_default_sales_check" CHECK (not (is_default_sales and archived))
 );
 --> statement-breakpoint
@@ -556,11 +557,10 @@ ALTER TABLE "sale_return_lines" ADD CONSTRAINT "sale_return_lines_sale_line_fk" 
 ALTER TABLE "sale_returns" ADD CONSTRAINT "sale_returns_sale_id_sales_id_fk" FOREIGN KEY ("sale_id") REFERENCES "public"."sales"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sale_returns" ADD CONSTRAINT "sale_returns_shift_id_shifts_id_fk" FOREIGN KEY ("shift_id") REFERENCES "public"."shifts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sale_returns" ADD CONSTRAINT "sale_returns_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "sales" ADD CONSTRAINT "sales_branch_id_branches_id_fk" FOREIGN KEY ("branch_id") REFERENCES "public"."branches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "sales" ADD CONSTRAINT "sales_warehouse_id_warehouses_id_fk" FOREIGN KEY ("warehouse_id") REFERENCES "public"."warehouses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sales" ADD CONSTRAINT "sales_shift_id_shifts_id_fk" FOREIGN KEY ("shift_id") REFERENCES "public"."shifts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sales" ADD CONSTRAINT "sales_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sales" ADD CONSTRAINT "sales_reviewed_by_members_id_fk" FOREIGN KEY ("reviewed_by") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sales" ADD CONSTRAINT "sales_warehouse_fk" FOREIGN KEY ("branch_id","warehouse_id") REFERENCES "public"."warehouses"("branch_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cash_movements" ADD CONSTRAINT "cash_movements_shift_id_shifts_id_fk" FOREIGN KEY ("shift_id") REFERENCES "public"."shifts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cash_movements" ADD CONSTRAINT "cash_movements_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shifts" ADD CONSTRAINT "shifts_branch_id_branches_id_fk" FOREIGN KEY ("branch_id") REFERENCES "public"."branches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -629,5 +629,4 @@ CREATE INDEX "transfer_lines_variant_index" ON "transfer_lines" USING btree ("va
 CREATE INDEX "transfers_business_index" ON "transfers" USING btree ("business_id","sequence");--> statement-breakpoint
 CREATE INDEX "transfers_status_index" ON "transfers" USING btree ("business_id","status","sequence");--> statement-breakpoint
 CREATE INDEX "warehouses_business_index" ON "warehouses" USING btree ("business_id","sequence");--> statement-breakpoint
-CREATE INDEX "warehouses_branch_index" ON "warehouses" USING btree ("branch_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "warehouses_default_sales_unique" ON "warehouses" USING btree ("branch_id") WHERE is_default_sales;

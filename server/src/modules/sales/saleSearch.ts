@@ -1,5 +1,5 @@
 import {normalizeBarcode, normalizeSearchText, normalizeSku} from '@plumtill/domain';
-import {and, eq, exists, inArray, or, type SQL, sql} from 'drizzle-orm';
+import {and, eq, inArray, or, type SQL, sql} from 'drizzle-orm';
 
 import type {MemberContext} from '../../context';
 import {matchAny} from '../../db/conditions';
@@ -7,11 +7,10 @@ import {matchSearch} from '../../db/search';
 import {products, variants} from '../products/tables';
 import {saleLines, sales} from './tables';
 
-/**
- * Up to this many matching variants are passed to the sales query by id, which tells the planner
- * how rare they are. With more, matching sales are frequent enough to be found in date order.
- */
+/** Up to this many variants are listed by id, which lets the planner estimate their lines. */
 const MAX_LISTED_VARIANT_COUNT = 200;
+/** Up to this many lines are sorted by date. With more, reading sales by date fills a page sooner. */
+const MAX_SORTED_LINE_COUNT = 6000;
 
 /** Matches search as a sale number or a receipt code, either with an optional `#`. */
 export function matchSaleReference(search: string): SQL | undefined {
@@ -33,6 +32,10 @@ function matchVariantWords(search: string): SQL | undefined {
   );
 }
 
+function matchAnyLine(lineCondition: SQL): SQL {
+  return sql`exists (select from ${saleLines} where sale_id = ${sales.id} and ${lineCondition})`;
+}
+
 /** Matches the sales with a line whose variant has search as its barcode, SKU or words. */
 export async function matchSoldItem({db, member}: MemberContext, search: string): Promise<SQL> {
   const variantCondition = and(
@@ -47,14 +50,15 @@ export async function matchSoldItem({db, member}: MemberContext, search: string)
     db.select({id: variants.id}).from(variants).where(variantCondition);
   const rows = await selectVariantIds().limit(MAX_LISTED_VARIANT_COUNT + 1);
   const variantIds = rows.map(row => row.id);
-  const lineCondition =
-    variantIds.length > MAX_LISTED_VARIANT_COUNT
-      ? inArray(saleLines.variantId, selectVariantIds())
-      : matchAny(saleLines.variantId, variantIds);
-  return exists(
-    db
-      .select({id: saleLines.id})
-      .from(saleLines)
-      .where(and(eq(saleLines.saleId, sales.id), lineCondition)),
+  if (variantIds.length > MAX_LISTED_VARIANT_COUNT) {
+    return matchAnyLine(inArray(saleLines.variantId, selectVariantIds()));
+  }
+
+  const lineCondition = matchAny(saleLines.variantId, variantIds);
+  const lineCount = await db.$count(
+    sql`(select from ${saleLines} where ${lineCondition} limit ${MAX_SORTED_LINE_COUNT + 1}) as lines`,
   );
+  return lineCount > MAX_SORTED_LINE_COUNT
+    ? matchAnyLine(lineCondition)
+    : sql`${sales.id} = any(array(select sale_id from ${saleLines} where ${lineCondition}))`;
 }

@@ -24,11 +24,10 @@ import {
   taxRateColumn,
   timestampColumn,
 } from '../../db/columns';
-import {branchIdColumn} from '../branches/tables';
 import {memberIdColumn} from '../members/tables';
 import {variantIdColumn} from '../products/tables';
 import {shiftIdColumn} from '../shifts/tables';
-import {warehouseIdColumn} from '../warehouses/tables';
+import {warehouses} from '../warehouses/tables';
 
 export const saleSource = pgEnum('sale_source', SALE_SOURCES);
 export const saleStatus = pgEnum('sale_status', SALE_STATUSES);
@@ -39,8 +38,8 @@ export const sales = pgTable(
     id: idColumn(),
     sequence: sequenceColumn(),
     businessId: uuid().notNull(),
-    branchId: branchIdColumn(),
-    warehouseId: warehouseIdColumn().notNull(),
+    branchId: uuid().notNull(),
+    warehouseId: uuid().notNull(),
     shiftId: shiftIdColumn(),
     memberId: memberIdColumn().notNull(),
     source: saleSource().notNull(),
@@ -65,6 +64,11 @@ export const sales = pgTable(
     createdAt: timestampColumn().notNull(),
   },
   table => [
+    foreignKey({
+      name: 'sales_warehouse_fk',
+      columns: [table.branchId, table.warehouseId],
+      foreignColumns: [warehouses.branchId, warehouses.id],
+    }),
     unique('sales_number_unique').on(table.number, table.branchId),
     index('sales_business_index').on(table.businessId, table.soldAt, table.sequence),
     index('sales_branch_index').on(table.branchId, table.soldAt, table.sequence),

@@ -1,5 +1,5 @@
 import {sql} from 'drizzle-orm';
-import {boolean, check, index, pgTable, text, uniqueIndex, uuid} from 'drizzle-orm/pg-core';
+import {boolean, check, index, pgTable, text, unique, uniqueIndex, uuid} from 'drizzle-orm/pg-core';
 
 import {idColumn, sequenceColumn} from '../../db/columns';
 import {branches} from '../branches/tables';
@@ -19,7 +19,7 @@ export const warehouses = pgTable(
   },
   table => [
     index('warehouses_business_index').on(table.businessId, table.sequence),
-    index('warehouses_branch_index').on(table.branchId),
+    unique('warehouses_branch_unique').on(table.branchId, table.id),
     uniqueIndex('warehouses_default_sales_unique')
       .on(table.branchId)
       .where(sql`is_default_sales`),
