@@ -120,6 +120,11 @@ it('allows only the configured origins, and exposes the Date header to them', as
   );
 });
 
+it('forbids HTTP caches to store a response', async () => {
+  const response = await testServer.server.inject('/health');
+  expect(response.headers['cache-control']).toBe('no-store');
+});
+
 it('logs no token or password', async () => {
   const {owner} = await createBusinessFixture(testServer);
   for (const url of [

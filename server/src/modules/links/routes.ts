@@ -22,7 +22,7 @@ export const linkRoutes: FastifyPluginCallbackZod = (server, _options, done) => 
         return reply
           .code(recipient ? 200 : 410)
           .type('text/html; charset=utf-8')
-          .header('cache-control', 'no-store')
+
           .send(
             recipient
               ? renderLinkPage(kind, {...recipient, token, publicUrl})
