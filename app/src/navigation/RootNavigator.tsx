@@ -1,6 +1,9 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createStackNavigator, type StackNavigationOptions} from '@react-navigation/stack';
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
 
+import {ErrorBoundary} from '../components/common/ErrorBoundary';
 import {useSessionStore} from '../store/sessionStore';
 import {useTheme} from '../utils/theme';
 import {LINKING} from './linking';
@@ -53,6 +56,11 @@ function SignedInStack() {
   );
 }
 
+function BlankPage({children}: {children: ReactNode}) {
+  const backgroundColor = useTheme().colors.page;
+  return <View style={[StyleSheet.absoluteFill, {backgroundColor}]}>{children}</View>;
+}
+
 export function RootNavigator() {
   const {isDark, colors} = useTheme();
   const memberId = useSessionStore(state => state.profile?.member.id);
@@ -62,8 +70,10 @@ export function RootNavigator() {
     colors: {...DefaultTheme.colors, background: colors.page},
   };
   return (
-    <NavigationContainer linking={LINKING} theme={theme} documentTitle={DOCUMENT_TITLE}>
-      {memberId ? <SignedInStack key={memberId} /> : <AuthStack />}
-    </NavigationContainer>
+    <ErrorBoundary FallbackLayout={BlankPage}>
+      <NavigationContainer linking={LINKING} theme={theme} documentTitle={DOCUMENT_TITLE}>
+        {memberId ? <SignedInStack key={memberId} /> : <AuthStack />}
+      </NavigationContainer>
+    </ErrorBoundary>
   );
 }

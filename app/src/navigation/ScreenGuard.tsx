@@ -1,17 +1,29 @@
 import {Fragment, type ReactNode} from 'react';
 
 import {AccessDenied} from '../components/common/AccessDenied';
+import {ErrorBoundary} from '../components/common/ErrorBoundary';
 import {NoBranchState} from '../components/common/NoBranchState';
 import {Screen} from '../components/common/Screen';
 import {useHasUnsavedChanges} from '../hooks/useHasUnsavedChanges';
 import {useMember, useOptionalBranch} from '../store/sessionStore';
 import type {ScreenAccess} from './screenDefinition';
 
-export function ScreenGuard({
-  isPermitted,
-  isBranchOptional,
-  children,
-}: ScreenAccess & {children: ReactNode}) {
+type ScreenGuardProps = ScreenAccess & {children: ReactNode};
+
+function FallbackScreen({children}: {children: ReactNode}) {
+  return <Screen title="Plumtill">{children}</Screen>;
+}
+
+/** Each screen has its own ErrorBoundary, so the till stays reachable when another screen fails. */
+export function ScreenGuard(props: ScreenGuardProps) {
+  return (
+    <ErrorBoundary FallbackLayout={FallbackScreen}>
+      <AccessGuard {...props} />
+    </ErrorBoundary>
+  );
+}
+
+function AccessGuard({isPermitted, isBranchOptional, children}: ScreenGuardProps) {
   const member = useMember();
   const branch = useOptionalBranch();
   const hasUnsavedChanges = useHasUnsavedChanges();
@@ -19,9 +31,9 @@ export function ScreenGuard({
   // A form that is being edited outlasts a revoked permission; the server refuses its save.
   if (isPermitted && !isPermitted(member) && !hasUnsavedChanges) {
     return (
-      <Screen title="Plumtill">
+      <FallbackScreen>
         <AccessDenied />
-      </Screen>
+      </FallbackScreen>
     );
   }
   if (isBranchOptional) {

@@ -55,3 +55,9 @@ export function refreshQueries(): Promise<void> {
 export async function removeStoredQueries(): Promise<void> {
   await AsyncStorage.multiRemove(await getStoredQueryKeys());
 }
+
+/** Removes the screens' reads from memory and from storage. */
+export function removeCachedReads(): Promise<void> {
+  queryClient.removeQueries({predicate: query => query.meta?.isPersisted !== undefined});
+  return removeStoredQueries();
+}

@@ -1,11 +1,14 @@
 import {
   type Branch,
+  branchSchema,
   type Business,
   hasPermission,
   type Member,
   type Permission,
   type Profile,
+  profileSchema,
 } from '@plumtill/domain';
+import {z} from 'zod';
 import {create} from 'zustand';
 import {persist} from 'zustand/middleware';
 
@@ -28,6 +31,15 @@ export interface SessionState {
   onboardingDismissedBy?: string;
 }
 
+/** An invalid field takes its signed-out value, and restoreSession then fetches the profile. */
+const storedSessionSchema = z.object({
+  profile: profileSchema.nullable().catch(null),
+  branches: z.array(branchSchema).catch([]),
+  activeBranchId: z.string().nullable().catch(null),
+  serverTimeOffsetMs: z.number().catch(0),
+  onboardingDismissedBy: z.string().optional(),
+});
+
 export const SIGNED_OUT_STATE = {token: null, profile: null, branches: [], activeBranchId: null};
 
 export const useSessionStore = create<SessionState>()(
@@ -36,6 +48,7 @@ export const useSessionStore = create<SessionState>()(
     version: 1,
     storage: createPersistStorage(),
     partialize: ({token, ...persistedState}) => persistedState,
+    merge: (storedState, state) => ({...state, ...storedSessionSchema.safeParse(storedState).data}),
     skipHydration: true,
   }),
 );
