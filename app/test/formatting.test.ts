@@ -47,6 +47,12 @@ it("formats a time in the branch's time zone, across a daylight-saving change", 
   expect(formatDateTime('2027-03-28T23:30:00Z', 'Europe/London')).toBe('29 Mar 2027, 00:30');
 });
 
+it("formats in the device's time zone when the device does not know the branch's", () => {
+  expect(formatDateTime(new Date(2027, 0, 31, 14, 5), 'America/New_Zone')).toBe(
+    '31 Jan 2027, 14:05',
+  );
+});
+
 it("takes today and yesterday from the branch's time zone", () => {
   jest.useFakeTimers({now: new Date('2027-01-10T22:00:00Z')});
   expect(formatRelativeDateTime('2027-01-10T09:00:00Z', 'Europe/London')).toBe('Today, 09:00');

@@ -84,7 +84,9 @@ it('signs in from the phone entry, and keeps the token in the secure store only'
   fireEvent.press(screen.getByRole('button', {name: 'Sign in'}));
 
   expect(await screen.findByText('Hello, Olivia Owner')).toBeVisible();
-  expect(SecureStore.setItemAsync).toHaveBeenCalledWith('sessionToken', 'new-token');
+  expect(SecureStore.setItemAsync).toHaveBeenCalledWith('sessionToken', 'new-token', {
+    keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+  });
   expect(await AsyncStorage.getItem('session')).not.toContain('new-token');
   expect(NetInfo.configure).toHaveBeenCalledWith(
     expect.objectContaining({

@@ -1,5 +1,6 @@
 import type {LinkingOptions} from '@react-navigation/native';
 import {createURL} from 'expo-linking';
+import {Linking} from 'react-native';
 
 import {showToast} from '../store/overlayStore';
 import {useSessionStore} from '../store/sessionStore';
@@ -22,6 +23,8 @@ function acceptLink(url: string): boolean {
 export const LINKING: LinkingOptions<RootStackParamList> = {
   prefixes: [createURL('/'), 'plumtill://'],
   filter: acceptLink,
+  // The default times out after 150 ms, which can lose an invite link in a slow cold start.
+  getInitialURL: () => Linking.getInitialURL(),
   config: {
     // Gives a screen that a link opens something to go back to.
     initialRouteName: 'Tabs',

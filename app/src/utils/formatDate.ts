@@ -9,12 +9,20 @@ export interface DateRange {
   to: string;
 }
 
+/** Hermes knows only the zones of the phone's OS. For a newer one, the phone's own zone applies. */
+function createFormatter(options: Intl.DateTimeFormatOptions, timeZone: string) {
+  try {
+    return new Intl.DateTimeFormat('en-GB', {...options, timeZone});
+  } catch {
+    return new Intl.DateTimeFormat('en-GB', options);
+  }
+}
+
 /** Constructing an Intl.DateTimeFormat is slow, so each time zone keeps one. */
 function createZonedFormatter(options: Intl.DateTimeFormatOptions) {
   const formatters = new Map<string, Intl.DateTimeFormat>();
   return (instant: Instant, timeZone: string): string => {
-    const formatter =
-      formatters.get(timeZone) ?? new Intl.DateTimeFormat('en-GB', {...options, timeZone});
+    const formatter = formatters.get(timeZone) ?? createFormatter(options, timeZone);
     formatters.set(timeZone, formatter);
     return formatter.format(new Date(instant));
   };

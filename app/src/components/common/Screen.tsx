@@ -45,7 +45,8 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const refreshProps = usePullToRefresh(onRefresh);
   const isTab = use(BottomTabBarHeightContext) !== undefined;
-  const bottomInsetStyle = {paddingBottom: isTab ? 0 : insets.bottom};
+  const bottomInset = isTab ? 0 : insets.bottom;
+  const bottomInsetStyle = {paddingBottom: bottomInset};
   const widthStyle = !isFullWidth && styles.cappedWidth;
   const backAction: HeaderAction | undefined =
     isTab || leadingAction === null
@@ -53,7 +54,12 @@ export function Screen({
       : {icon: 'arrow-back', label: 'Back', onPress: () => navigation.goBack()};
 
   return (
-    <KeyboardAvoidingView role="main" behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView
+      role="main"
+      behavior="padding"
+      // The keyboard covers the bottom inset.
+      keyboardVerticalOffset={-bottomInset}
+      style={styles.screen}>
       <HeaderBar
         leadingAction={leadingAction ?? backAction}
         actions={actions.filter(action => !!action)}>

@@ -53,6 +53,7 @@ export function FormCountField<Values extends FieldValues, Output>({
             ref={ref}
             aria-label={label}
             inputMode="numeric"
+            enterKeyHint="done"
             selectTextOnFocus
             maxFontSizeMultiplier={MAX_FONT_SCALE}
             placeholder="0"

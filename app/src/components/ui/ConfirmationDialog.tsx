@@ -1,9 +1,28 @@
-import {Modal, ScrollView, StyleSheet, View} from 'react-native';
+import {Platform, ScrollView, StyleSheet, View} from 'react-native';
 
 import {resolveConfirmation, useOverlayStore} from '../../store/overlayStore';
 import {createThemedStyles, RADIUS, SPACING} from '../../utils/theme';
 import {Button} from './Button';
+import {KeyboardDismissal, ModalLayer, type ModalLayerProps} from './ModalLayer';
 import {Text} from './Text';
+
+function InlineLayer({onRequestClose, children}: ModalLayerProps) {
+  return (
+    <View
+      accessibilityViewIsModal
+      onAccessibilityEscape={onRequestClose}
+      style={StyleSheet.absoluteFill}>
+      <KeyboardDismissal />
+      {children}
+    </View>
+  );
+}
+
+/**
+ * An answer often closes the sheet under the dialog too. When two stacked modals close together,
+ * iOS dismisses only the upper one, and the other then blocks every touch.
+ */
+const DialogLayer = Platform.OS === 'ios' ? InlineLayer : ModalLayer;
 
 export function ConfirmationDialog() {
   const styles = useStyles();
@@ -13,13 +32,7 @@ export function ConfirmationDialog() {
   }
   const {title, message, confirmLabel, cancelLabel = 'Cancel', isDestructive} = confirmation;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={() => resolveConfirmation(false)}>
+    <DialogLayer label={title} onRequestClose={() => resolveConfirmation(false)}>
       {/* The scrim takes the initial focus, so a scanner's Enter key presses no button. */}
       <View tabIndex={-1} style={styles.scrim}>
         <View style={styles.dialog}>
@@ -45,7 +58,7 @@ export function ConfirmationDialog() {
           </View>
         </View>
       </View>
-    </Modal>
+    </DialogLayer>
   );
 }
 

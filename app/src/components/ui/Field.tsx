@@ -32,7 +32,9 @@ export function Field({
   const styles = useStyles();
   useFieldFocusTracking(isFocused);
   return (
-    <View style={[styles.field, style]}>
+    // React Native reparents the children of a view that it starts or stops flattening, as when
+    // style changes its opacity. That would blur the input.
+    <View collapsable={false} style={[styles.field, style]}>
       {!isLabelHidden && <Text variant="label">{label}</Text>}
       <View
         style={[

@@ -12,8 +12,8 @@ export function useOpenSheetCount(): number {
 }
 
 /**
- * A native modal covers everything outside it, and iOS presents a second one only from inside the
- * first. So the app's root and each sheet have a host, and the topmost shows toasts and dialogs.
+ * A native modal covers everything outside it. So the app's root and each sheet have a host, and
+ * the topmost shows toasts and dialogs.
  */
 export function OverlayHost({isRoot}: {isRoot?: boolean}) {
   const hostId = useId();

@@ -99,7 +99,13 @@ const useStyles = createThemedStyles(({colors}) =>
       paddingRight: SPACING.sm,
     },
     valueText: {flex: 1},
-    transparentPicker: {position: 'absolute', width: '100%', height: '100%', opacity: 0},
+    transparentPicker: {
+      position: 'absolute',
+      width: '100%',
+      height: '100%',
+      // TalkBack skips a view whose opacity is 0.
+      opacity: Platform.OS === 'android' ? 0.01 : 0,
+    },
     wheelItem: {fontFamily: FONTS.regular, color: colors.text},
   }),
 );

@@ -1,13 +1,23 @@
-import type {ReactNode} from 'react';
-import {KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View} from 'react-native';
+import {type ReactNode, useEffect, useState} from 'react';
+import {
+  KeyboardAvoidingView,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {createThemedStyles, RADIUS, SIZES, SPACING, useIsWideLayout} from '../../utils/theme';
 import {IconButton} from './IconButton';
-import {OverlayHost} from './OverlayHost';
+import {ModalLayer} from './ModalLayer';
+import {OverlayHost, useOpenSheetCount} from './OverlayHost';
 import {SlideIn} from './SlideIn';
 import {Text} from './Text';
+
+const MODAL_DISMISSAL_DURATION_MS = 100;
 
 export interface SheetProps {
   title: string;
@@ -20,11 +30,26 @@ export interface SheetProps {
   children: ReactNode;
 }
 
-export function Sheet({
+/** iOS drops a modal that is presented while the one that it replaces is being dismissed. */
+function useIsPresentationDeferred(): boolean {
+  const [isDeferred, setIsDeferred] = useState(useOpenSheetCount() > 0 && Platform.OS === 'ios');
+  useEffect(() => {
+    if (isDeferred) {
+      const timer = setTimeout(() => setIsDeferred(false), MODAL_DISMISSAL_DURATION_MS);
+      return () => clearTimeout(timer);
+    }
+  }, [isDeferred]);
+  return isDeferred;
+}
+
+export function Sheet({isVisible = true, ...props}: SheetProps) {
+  return isVisible ? <VisibleSheet {...props} /> : null;
+}
+
+function VisibleSheet({
   title,
   subtitle,
   onClose,
-  isVisible = true,
   isScrollable = true,
   footer,
   children,
@@ -32,20 +57,16 @@ export function Sheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isWideLayout = useIsWideLayout();
-  if (!isVisible) {
+  if (useIsPresentationDeferred()) {
     return null;
   }
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}>
+    <ModalLayer label={title} onRequestClose={onClose}>
       <GestureHandlerRootView style={styles.scrim}>
         <KeyboardAvoidingView
           behavior="padding"
+          // The keyboard covers the bottom inset.
+          keyboardVerticalOffset={-insets.bottom}
           style={[
             styles.layout,
             isWideLayout && styles.wideLayout,
@@ -92,7 +113,7 @@ export function Sheet({
         </KeyboardAvoidingView>
         <OverlayHost />
       </GestureHandlerRootView>
-    </Modal>
+    </ModalLayer>
   );
 }
 

@@ -17,7 +17,7 @@ export function StatusChip({label, icon, tone, style}: Status & {style?: StylePr
     <View style={[styles.container, style]}>
       <View style={[styles.chip, {backgroundColor}]}>
         <Icon name={icon} size={14} color={foreground} />
-        <Text variant="caption" weight="semiBold" color={foreground}>
+        <Text variant="caption" weight="semiBold" color={foreground} style={styles.label}>
           {label}
         </Text>
       </View>
@@ -28,7 +28,9 @@ export function StatusChip({label, icon, tone, style}: Status & {style?: StylePr
 const styles = StyleSheet.create({
   // Keeps the chip at its content's width in a column, and leaves its alignment to a row.
   container: {flexDirection: 'row', alignItems: 'center'},
+  label: {flexShrink: 1},
   chip: {
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,

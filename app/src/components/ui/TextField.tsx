@@ -8,14 +8,18 @@ import {MAX_FONT_SCALE, Text} from './Text';
 
 const VERBATIM_INPUT = {autoCapitalize: 'none', autoCorrect: false} as const;
 
+/** An iOS number pad has no return key; with enterKeyHint it gets a Done button above it. */
+const NUMBER_INPUT = {selectTextOnFocus: true, enterKeyHint: 'done'} as const;
+
 const INPUT_PROPS_BY_KIND = {
   text: {},
-  multiline: {multiline: true},
+  // iOS scrolls a multiline input clear of the keyboard only if the input does not scroll itself.
+  multiline: {multiline: true, scrollEnabled: false},
   code: VERBATIM_INPUT,
   email: {...VERBATIM_INPUT, inputMode: 'email', autoComplete: 'email'},
   password: {...VERBATIM_INPUT, autoComplete: 'current-password'},
-  decimal: {inputMode: 'decimal', selectTextOnFocus: true},
-  integer: {inputMode: 'numeric', selectTextOnFocus: true},
+  decimal: {...NUMBER_INPUT, inputMode: 'decimal'},
+  integer: {...NUMBER_INPUT, inputMode: 'numeric'},
 } satisfies Record<string, TextInputProps>;
 
 type InputKind = keyof typeof INPUT_PROPS_BY_KIND;

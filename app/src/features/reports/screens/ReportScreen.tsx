@@ -89,5 +89,6 @@ export function ReportScreen() {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md},
-  tabs: {flexGrow: 1},
+  // Without flexBasis, Yoga measures the tabs at the row's full width and wraps them.
+  tabs: {flexGrow: 1, flexBasis: 170},
 });
