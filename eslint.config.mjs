@@ -1,3 +1,6 @@
+import {readdirSync} from 'node:fs';
+import path from 'node:path';
+
 import expoConfig from 'eslint-config-expo/flat.js';
 import {defineConfig, globalIgnores} from 'eslint/config';
 import {configs as typescriptConfigs} from 'typescript-eslint';
@@ -13,6 +16,28 @@ function restrictWorkspaceImports(workspace, forbiddenWorkspaces) {
   return {
     files: [`${workspace}/**`],
     rules: {'no-restricted-imports': ['error', {patterns: [pattern]}]},
+  };
+}
+
+function restrictFeatureImports() {
+  const basePath = path.join(import.meta.dirname, 'app/src');
+  const message = 'Move code that is needed outside its feature to a shared directory.';
+  const featureZones = readdirSync(path.join(basePath, 'features')).map(feature => ({
+    target: `features/${feature}`,
+    from: 'features',
+    except: [feature],
+    message,
+  }));
+  const sharedZone = {
+    target: ['components', 'hooks', 'services', 'store', 'utils'],
+    from: 'features',
+    message,
+  };
+  return {
+    files: ['app/src/**'],
+    rules: {
+      'import/no-restricted-paths': ['error', {basePath, zones: [...featureZones, sharedZone]}],
+    },
   };
 }
 
@@ -57,6 +82,7 @@ export default defineConfig(
     files: ['app/**'],
     rules: {'no-restricted-globals': ['error', 'window', 'document']},
   },
+  restrictFeatureImports(),
   restrictWorkspaceImports('app', ['server', 'dev']),
   restrictWorkspaceImports('server', ['app', 'dev']),
   restrictWorkspaceImports('domain', ['app', 'server', 'dev']),

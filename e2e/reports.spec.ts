@@ -1,4 +1,5 @@
 import {expect, openApp, test} from './support/fixtures';
+import {getGroup} from './support/locators';
 
 test('a report filtered by one user shows only their totals and profit', async ({page, shop}) => {
   const cashier = await shop.createMember('cashier');
@@ -14,22 +15,21 @@ test('a report filtered by one user shows only their totals and profit', async (
   }
 
   await openApp(page, shop.owner, '/reports');
-  const getFigure = (name: string) => page.getByRole('group', {name, exact: true});
-  await expect(getFigure('Sales: £137.50')).toBeVisible();
-  await expect(getFigure('Profit: £76.00')).toBeVisible();
-  await expect(getFigure('Linen shirt: 80%, £100.00')).toBeVisible();
+  await expect(getGroup(page, 'Sales: £137.50')).toBeVisible();
+  await expect(getGroup(page, 'Profit: £76.00')).toBeVisible();
+  await expect(getGroup(page, 'Linen shirt: 80%, £100.00')).toBeVisible();
   await page.getByTestId('sales-bars').click();
   await expect(page.getByText('£0.00 profit')).toBeVisible();
 
   await page.getByRole('combobox', {name: 'User'}).selectOption({label: 'Chloe Cashier'});
-  await expect(getFigure('Sales: £27.50')).toBeVisible();
-  await expect(getFigure('Profit: £16.00')).toBeVisible();
+  await expect(getGroup(page, 'Sales: £27.50')).toBeVisible();
+  await expect(getGroup(page, 'Profit: £16.00')).toBeVisible();
   await expect(page.getByText('Linen shirt')).toHaveCount(0);
 
   await page.getByRole('combobox', {name: 'User'}).selectOption({label: 'All users'});
   await page.getByRole('tab', {name: 'Quantities'}).click();
-  await expect(getFigure('Items sold: 3')).toBeVisible();
-  await expect(getFigure('Items received: 9')).toBeVisible();
+  await expect(getGroup(page, 'Items sold: 3')).toBeVisible();
+  await expect(getGroup(page, 'Items received: 9')).toBeVisible();
   await expect(page.getByText('4 received')).toBeVisible();
 });
 

@@ -1,14 +1,8 @@
 import {expect, openApp, test} from './support/fixtures';
 import {clickDialogButton, getAlert, getButton, getField, getGroup} from './support/locators';
 import {addProduct, getChargeButton, openPos} from './support/posPage';
-import {
-  expectFigures,
-  expectTexts,
-  listLedgerEntries,
-  postSale,
-  printDocument,
-  syncSale,
-} from './support/shiftPage';
+import {listLedgerEntries, postSale, syncSale} from './support/saleRequests';
+import {expectFigures, expectTexts, printDocument} from './support/screenContent';
 
 const SHIRT_QTY_LABEL = 'Linen shirt to return';
 

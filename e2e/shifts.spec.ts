@@ -1,14 +1,8 @@
 import {expect, openApp, test} from './support/fixtures';
 import {fillFields, getAlert, getButton, getField} from './support/locators';
 import {countTaps, openPos, pressKeypad} from './support/posPage';
-import {
-  expectFigures,
-  expectTexts,
-  listLedgerEntries,
-  postSale,
-  printDocument,
-  syncSale,
-} from './support/shiftPage';
+import {listLedgerEntries, postSale, syncSale} from './support/saleRequests';
+import {expectFigures, expectTexts, printDocument} from './support/screenContent';
 import type {Shop} from './support/shop';
 
 /** Float 100.00 and one cash sale of 110.00. */

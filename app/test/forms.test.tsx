@@ -3,7 +3,8 @@ import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {ApiError, NetworkError} from '../src/services/api/ApiError';
 import {refreshQueries} from '../src/services/queryClient';
 import {createFakeApi} from './fakeApi';
-import {pressButton, renderApp} from './support/renderApp';
+import {renderApp} from './support/renderApp';
+import {pressButton} from './support/userActions';
 
 async function fillBranchForm() {
   const fake = createFakeApi();

@@ -1,8 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 
-import {createTestDevice} from './offline/testDevice';
 import {renderApp} from './support/renderApp';
+import {createTestDevice} from './support/testDevice';
+import {pressButton} from './support/userActions';
 
 const SALE_ID = '7b0c6f0e-3a51-4c3e-9d55-0000abcd1234';
 const UNDERPAYMENT_TEXT = "The payment doesn't match the total. 5.00 still to pay.";
@@ -15,10 +16,6 @@ async function storeQueuedSale(paidCash: string) {
   await device.sellVariant(shirt, 1, {id: SALE_ID, paidCash});
   await AsyncStorage.multiSet([...device.entries]);
   return {fake: device.fake, saleKey: device.listKeys('sale:')[0]};
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', {name}));
 }
 
 it('syncs a waiting sale on request, and says why an attempt failed', async () => {

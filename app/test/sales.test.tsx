@@ -2,7 +2,8 @@ import {REVIEW_REASONS} from '@plumtill/domain';
 import {screen} from '@testing-library/react-native';
 
 import {createFakeApi} from './fakeApi';
-import {pressButton, renderApp} from './support/renderApp';
+import {renderApp} from './support/renderApp';
+import {pressButton} from './support/userActions';
 
 async function createFakeWithSale() {
   const fake = createFakeApi();

@@ -2,8 +2,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import {act, fireEvent, screen} from '@testing-library/react-native';
 
 import {createFakeApi} from './fakeApi';
-import {createTestDevice} from './offline/testDevice';
-import {pressButton, renderApp} from './support/renderApp';
+import {createTestDevice} from './support/testDevice';
+import {renderApp} from './support/renderApp';
+import {pressButton} from './support/userActions';
 
 const EMPTY_REPORT = {
   cashMovements: [],

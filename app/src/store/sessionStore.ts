@@ -17,7 +17,7 @@ import {createPersistStorage} from './persistStorage';
 /** The Date header is truncated to a second, and a server may cache it for another. */
 const DATE_HEADER_TOLERANCE_MS = 2000;
 
-export interface SessionState {
+interface SessionState {
   /** Persisted by the TokenStore only. */
   token: string | null;
   /** Null while signed out. */

@@ -58,7 +58,7 @@ const DARK_COLORS: Record<ColorName, string> = {
   infoTint: '#192B49',
 };
 
-export interface Theme {
+interface Theme {
   isDark: boolean;
   colors: Record<ColorName, string>;
   /** boxShadow values. */

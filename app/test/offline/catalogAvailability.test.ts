@@ -1,5 +1,5 @@
 import {NetworkError} from '../../src/services/api/ApiError';
-import {createDeferred, createTestDevice} from './testDevice';
+import {createDeferred, createTestDevice} from '../support/testDevice';
 
 async function createFixture() {
   const device = await createTestDevice();

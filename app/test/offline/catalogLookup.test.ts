@@ -1,4 +1,4 @@
-import {createTestDevice} from './testDevice';
+import {createTestDevice} from '../support/testDevice';
 
 async function createFixture() {
   const device = await createTestDevice();

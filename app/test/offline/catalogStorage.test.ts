@@ -1,6 +1,6 @@
 import appConfig from '../../app.json';
 import withAsyncStorageSize from '../../plugins/withAsyncStorageSize';
-import {createSaleDraft, createTestDevice} from './testDevice';
+import {createSaleDraft, createTestDevice} from '../support/testDevice';
 
 const ATTRIBUTES = [
   {name: 'Size', values: ['XS', 'S', 'M', 'L', 'XL']},

@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 
-import {createTestDevice} from './testDevice';
+import {createTestDevice} from '../support/testDevice';
 
 it('restores the open shift without a connection', async () => {
   const device = await createTestDevice();

@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 
 import {toReceiptSale} from '../../src/services/saleQueue/localSale';
 import {createApiError} from '../fakeApi/fakeResponses';
-import {createDeferred, createTestDevice} from './testDevice';
+import {createDeferred, createTestDevice} from '../support/testDevice';
 
 async function createFixture() {
   const device = await createTestDevice();

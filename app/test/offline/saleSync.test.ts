@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 
 import {createApiError} from '../fakeApi/fakeResponses';
-import {createSaleDraft, createTestDevice} from './testDevice';
+import {createSaleDraft, createTestDevice} from '../support/testDevice';
 
 async function createFixture(saleCount: number) {
   const device = await createTestDevice();

@@ -1,6 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
-import {createPosFixture, pressControls, pressKeypad, renderPos, submitScan} from './posScreen';
+import {createPosFixture, renderPos} from '../support/posScreen';
+import {pressControls, pressKeypad, submitScan} from '../support/userActions';
 
 it('separates scans that arrive before the field is cleared', async () => {
   const {fake} = await createPosFixture();

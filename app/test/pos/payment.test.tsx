@@ -4,7 +4,8 @@ import {deviceStorage} from '../../src/services/deviceStorage';
 import {setIsOnline} from '../../src/store/connectionStore';
 import {createFakeApi} from '../fakeApi';
 import {renderApp} from '../support/renderApp';
-import {createPosFixture, pressControls, pressKeypad, renderPos, submitScan} from './posScreen';
+import {createPosFixture, renderPos} from '../support/posScreen';
+import {pressControls, pressKeypad, submitScan} from '../support/userActions';
 
 async function renderPayment() {
   const {fake, shirt} = await createPosFixture();

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {notifyManager} from '@tanstack/react-query';
-import {act, cleanup, fireEvent, render, screen, waitFor} from '@testing-library/react-native';
+import {act, cleanup, render, screen, waitFor} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 
 import {App} from '../../App';
@@ -26,12 +26,6 @@ export async function stopApp() {
 }
 
 afterEach(stopApp);
-
-/** Waits until the button is present and enabled. */
-export async function pressButton(name) {
-  const button = await screen.findByRole('button', {name, disabled: false});
-  await act(async () => fireEvent.press(button));
-}
 
 export function createMemoryTokenStore(token = null) {
   return {

@@ -25,7 +25,7 @@ export interface VariantRow {
   editKey: string;
 }
 
-export interface VariantPlan {
+interface VariantPlan {
   rows: VariantRow[];
   combinationCount: number;
   /** The active variants that saving will archive. */

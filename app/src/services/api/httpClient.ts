@@ -3,7 +3,7 @@ import axios, {type AxiosRequestConfig} from 'axios';
 
 import {ApiError, NetworkError} from './ApiError';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 export interface HttpClientOptions {
   baseUrl: string;

@@ -1,6 +1,6 @@
 import type {LineStore, LineVariant} from './lineStore';
 
-export interface GridEntry {
+interface GridEntry {
   variant: LineVariant;
   /** Undefined removes the variant's line. */
   qty: number | undefined;

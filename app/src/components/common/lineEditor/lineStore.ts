@@ -27,7 +27,7 @@ export interface EditorLine {
   expectedQty?: number;
 }
 
-export type LinePatch = Partial<EditorLine> & Pick<EditorLine, 'key'>;
+type LinePatch = Partial<EditorLine> & Pick<EditorLine, 'key'>;
 
 interface LineState {
   /** Keeps its identity while lines are only edited, so a keystroke does not render the list. */

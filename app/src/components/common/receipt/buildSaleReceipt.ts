@@ -17,7 +17,7 @@ type ReceiptSaleLine = Pick<
 > & {returnedQty?: number};
 
 /** Both a server Sale and the result of toReceiptSale fit. */
-export interface ReceiptSale extends Pick<
+interface ReceiptSale extends Pick<
   Sale,
   | 'receiptCode'
   | 'memberName'

@@ -1,20 +1,19 @@
-import {type Report, toDecimal} from '@plumtill/domain';
+import type {Report} from '@plumtill/domain';
 
 import {Card, Divider, ValueRow} from '../../../components/ui';
-import {formatAmount} from '../../../utils/formatNumber';
+import {formatAmount, formatDeduction} from '../../../utils/formatNumber';
 
 export function ProfitCard({report, currency}: {report: Report; currency: string}) {
-  const formatDeduction = (amount: string) => formatAmount(toDecimal(amount).neg(), currency);
   return (
     <Card title="From takings to profit">
       <ValueRow label="Cash" value={formatAmount(report.cashTotal, currency)} />
       <ValueRow label="Card" value={formatAmount(report.cardTotal, currency)} />
       <ValueRow label="Online" value={formatAmount(report.onlineTotal, currency)} />
-      <ValueRow label="Refunds" value={formatDeduction(report.refundTotal)} />
+      <ValueRow label="Refunds" value={formatDeduction(report.refundTotal, currency)} />
       <Divider />
       <ValueRow label="Sales total" value={formatAmount(report.salesTotal, currency)} />
-      <ValueRow label="Tax" value={formatDeduction(report.tax)} />
-      <ValueRow label="Cost of goods" value={formatDeduction(report.costTotal)} />
+      <ValueRow label="Tax" value={formatDeduction(report.tax, currency)} />
+      <ValueRow label="Cost of goods" value={formatDeduction(report.costTotal, currency)} />
       <Divider />
       <ValueRow label="Profit on sales" value={formatAmount(report.profit, currency)} isTotal />
     </Card>

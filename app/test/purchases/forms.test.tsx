@@ -1,11 +1,12 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 
-import {LineCard} from '../src/components/common/lineEditor/LineCard';
-import {createFakeApi} from './fakeApi';
-import {renderApp} from './support/renderApp';
+import {LineCard} from '../../src/components/common/lineEditor/LineCard';
+import {createFakeApi} from '../fakeApi';
+import {renderApp} from '../support/renderApp';
+import {pressButton, submitScan, submitText} from '../support/userActions';
 
-jest.mock('../src/components/common/lineEditor/LineCard', () => {
-  const actual = jest.requireActual('../src/components/common/lineEditor/LineCard');
+jest.mock('../../src/components/common/lineEditor/LineCard', () => {
+  const actual = jest.requireActual('../../src/components/common/lineEditor/LineCard');
   return {...actual, LineCard: jest.fn(actual.LineCard)};
 });
 
@@ -30,17 +31,6 @@ function createFixture() {
   return {fake, api: {...fake.api, getProduct}, shirt, bag, createDraft};
 }
 
-async function submitText(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-  await act(async () =>
-    fireEvent(screen.getByLabelText(label), 'submitEditing', {nativeEvent: {text}}),
-  );
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', {name}));
-}
-
 describe('purchase form', () => {
   it('completes the supplier and the last cost, and saves despite warnings', async () => {
     const {fake, api, shirt, createDraft} = createFixture();
@@ -52,7 +42,7 @@ describe('purchase form', () => {
 
     await pressButton('Mill Supplies');
     fireEvent.changeText(screen.getByLabelText('Invoice number'), 'A-17');
-    await submitText('Barcode', shirt.barcode);
+    await submitScan(shirt.barcode);
     fireEvent.changeText(await screen.findByDisplayValue('9.00'), '90');
 
     await screen.findByText(/^Invoice A-17 from Mill Supplies was already entered/);
@@ -76,7 +66,7 @@ describe('purchase form', () => {
       path: 'purchases/form',
     });
     await submitText('Supplier', 'Mill Supplies');
-    await submitText('Barcode', shirt.barcode);
+    await submitScan(shirt.barcode);
     await screen.findByDisplayValue('5.00');
 
     await pressButton('Save draft');
@@ -88,7 +78,7 @@ describe('purchase form', () => {
   it('undoes an unknown scan into a cost, but keeps a typed number that equals a SKU', async () => {
     const {api, shirt} = createFixture();
     await renderApp({api, path: 'purchases/form'});
-    await submitText('Barcode', shirt.barcode);
+    await submitScan(shirt.barcode);
     const costField = await screen.findByDisplayValue('5.00');
 
     const text = '96385074';
@@ -148,7 +138,7 @@ describe('receiving', () => {
     await renderApp({api, path: `purchases/${draft.id}/receive`});
 
     for (const {barcode} of [shirt, bag, shirt, scarf]) {
-      await submitText('Barcode', barcode);
+      await submitScan(barcode);
     }
     await screen.findByText("Scarf isn't on this list.");
     await pressButton('Find a line');

@@ -1,6 +1,6 @@
 import type {Locator} from '@playwright/test';
 
-import {expect, openApp, test} from './support/fixtures';
+import {expect, openApp, test} from '../support/fixtures';
 import {
   clickDialogButton,
   fillFields,
@@ -8,9 +8,9 @@ import {
   getButton,
   getField,
   getGroup,
-} from './support/locators';
-import {scanCodes} from './support/posPage';
-import {addItems, createDraftByApi} from './support/purchasePage';
+} from '../support/locators';
+import {scanCodes} from '../support/posPage';
+import {addItems, createDraftByApi} from '../support/purchasePage';
 
 const SHIRT_BARCODE = '5012345678900';
 

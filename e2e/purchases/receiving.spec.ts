@@ -1,7 +1,7 @@
-import {expect, openApp, test} from './support/fixtures';
-import {fillFields, getAlert, getButton, getField, getGroup} from './support/locators';
-import {countTaps, scanCodes} from './support/posPage';
-import {addItems, createDraft, createDraftByApi, receiveAsOrdered} from './support/purchasePage';
+import {expect, openApp, test} from '../support/fixtures';
+import {fillFields, getAlert, getButton, getField, getGroup} from '../support/locators';
+import {countTaps, scanCodes} from '../support/posPage';
+import {addItems, createDraft, createDraftByApi, receiveAsOrdered} from '../support/purchasePage';
 
 test('averages receipts of 10 at 5.00 and 10 at 7.00 to 6.00', async ({page, shop}) => {
   await shop.createProduct();

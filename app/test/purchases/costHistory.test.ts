@@ -1,5 +1,5 @@
-import {explainCostChange} from '../src/features/purchases/explainCostChange';
-import {formatCost} from '../src/utils/formatNumber';
+import {explainCostChange} from '../../src/features/purchases/explainCostChange';
+import {formatCost} from '../../src/utils/formatNumber';
 
 it.each([
   [
