@@ -6,6 +6,10 @@ export interface CostedQty {
   unitCost: DecimalSource;
 }
 
+export function sumQty(lines: readonly {qty: number}[]): number {
+  return lines.reduce((sum, line) => sum + line.qty, 0);
+}
+
 /** Applies all incoming lines as one step, so the result is rounded once. */
 export function calculateAverageCost(
   oldQty: number,
@@ -13,7 +17,7 @@ export function calculateAverageCost(
   incomingLines: readonly CostedQty[],
 ): Decimal {
   const lines = [{qty: oldQty, unitCost: oldAvgCost}, ...incomingLines];
-  const combinedQty = lines.reduce((sum, line) => sum + line.qty, 0);
+  const combinedQty = sumQty(lines);
   if (combinedQty === 0) {
     return roundCost(incomingLines.at(-1)?.unitCost ?? oldAvgCost);
   }

@@ -66,10 +66,6 @@ export function isCartEmpty(cart: Cart): boolean {
   return cart.lines.length === 0 && cart.credits.length === 0;
 }
 
-export function countCartItems(lines: readonly CartLine[]): number {
-  return lines.reduce((itemCount, line) => itemCount + line.qty, 0);
-}
-
 export function findCartLine(cart: Cart, variantId: string): CartLine | undefined {
   return cart.lines.find(line => line.variantId === variantId);
 }

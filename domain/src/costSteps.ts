@@ -1,4 +1,4 @@
-import {calculateAverageCost, type CostedQty} from './averageCost';
+import {calculateAverageCost, type CostedQty, sumQty} from './averageCost';
 import {
   type Decimal,
   type DecimalSource,
@@ -38,10 +38,6 @@ export type RecordedCostLine = CostedQty | {qty: number; soldAtVersion: number};
 
 interface CorrectedCostLine extends CostedQty {
   previousUnitCost: DecimalSource;
-}
-
-export function sumQty(lines: readonly {qty: number}[]): number {
-  return lines.reduce((sum, line) => sum + line.qty, 0);
 }
 
 function reverseAverageCost(state: CostState, {oldQty, lines}: CostStep): CostStepResult {

@@ -1,5 +1,4 @@
-import {calculateAverageCost, type CostedQty} from './averageCost';
-import {sumQty} from './costSteps';
+import {calculateAverageCost, type CostedQty, sumQty} from './averageCost';
 import {type Decimal, type DecimalSource, toDecimal} from './money';
 import type {PurchaseStock} from './schemas/purchases';
 

@@ -76,7 +76,13 @@ function foldCostHistory(records: CostHistoryRecord[]) {
       return avgCostAfter;
     }
     const stockValue = toDecimal(avgCost).times(oldQty).plus(toDecimal(unitCost).times(qty));
-    return stockValue.div(oldQty + qty).toFixed(6);
+    const formulaCost = stockValue.div(oldQty + qty).toFixed(6);
+    // A return whose result passes 0 or the highest cost only by rounding is clamped to that bound.
+    const isClamped =
+      kind === 'supplier_return' &&
+      ['0.000000', ...records.map(record => record.unitCost)].includes(avgCostAfter) &&
+      toDecimal(formulaCost).minus(avgCostAfter).abs().lt('0.001');
+    return isClamped ? avgCostAfter : formulaCost;
   }, '0.000000');
 }
 

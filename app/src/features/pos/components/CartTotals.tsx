@@ -1,4 +1,4 @@
-import {countCartItems} from '@plumtill/domain';
+import {sumQty} from '@plumtill/domain';
 import {StyleSheet, View} from 'react-native';
 
 import {ValueRow} from '../../../components/ui';
@@ -13,7 +13,7 @@ export function CartTotals() {
   const taxRatePct = useCartState(state => state.cart.taxRatePct);
   return (
     <View style={styles.totals}>
-      <ValueRow label={formatCount(countCartItems(lines), 'item')} value={formatAmount(subtotal)} />
+      <ValueRow label={formatCount(sumQty(lines), 'item')} value={formatAmount(subtotal)} />
       {discount.gt(0) && (
         <ValueRow label="Discount" value={formatAmount(discount.neg())} valueColor="success" />
       )}

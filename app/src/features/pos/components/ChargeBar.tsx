@@ -1,4 +1,4 @@
-import {countCartItems, formatAttrs} from '@plumtill/domain';
+import {formatAttrs, sumQty} from '@plumtill/domain';
 import {StyleSheet, View} from 'react-native';
 
 import {Button, Icon, Text} from '../../../components/ui';
@@ -64,7 +64,7 @@ function LastItem() {
 function StepButton({isCartShown}: {isCartShown: boolean}) {
   const styles = useStyles();
   const {showStep} = usePos();
-  const itemCount = useCartState(state => countCartItems(state.cart.lines));
+  const itemCount = useCartState(state => sumQty(state.cart.lines));
   const itemsLabel = formatCount(itemCount, 'item');
   return (
     <Button

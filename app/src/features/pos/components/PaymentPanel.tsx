@@ -1,4 +1,4 @@
-import {countCartItems, type Payment, suggestCashAmounts} from '@plumtill/domain';
+import {type Payment, suggestCashAmounts, sumQty} from '@plumtill/domain';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
@@ -56,7 +56,7 @@ function AmountDue() {
     state => state.pricedCart,
   );
   const summary = omitFalsy([
-    formatCount(countCartItems(lines), 'item'),
+    formatCount(sumQty(lines), 'item'),
     discount.gt(0) && `${formatAmount(discount)} off`,
     tax.gt(0) && `${formatAmount(tax)} tax`,
     credit.gt(0) && `${formatAmount(credit)} credit`,

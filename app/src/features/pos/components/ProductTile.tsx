@@ -1,4 +1,4 @@
-import {countCartItems, getMinDecimal, toDecimal} from '@plumtill/domain';
+import {getMinDecimal, sumQty, toDecimal} from '@plumtill/domain';
 import {memo} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
 
@@ -36,7 +36,7 @@ export const ProductTile = memo(function ProductTile({product}: {product: Catalo
     variants.reduce((sum, {variantId}) => sum + (catalog.getAvailableQty(variantId) ?? 0), 0),
   );
   const cartQty = useCartState(({cart}) =>
-    countCartItems(cart.lines.filter(line => line.productId === productId)),
+    sumQty(cart.lines.filter(line => line.productId === productId)),
   );
 
   const soleVariant = variants.length === 1 ? variants[0] : undefined;
