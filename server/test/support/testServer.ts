@@ -21,6 +21,12 @@ const TEST_ENVIRONMENT = {
 
 export type TestServer = ReturnType<typeof setUpTestServer>;
 
+interface TestServerOptions extends Partial<ServerOptions> {
+  environment?: Record<string, string>;
+  /** Fills the empty database before the migrations run. */
+  restoreDatabase?: (databaseUrl: string) => Promise<void>;
+}
+
 function createTestClock() {
   let timeMs = Date.parse(START_TIME);
   return {
@@ -40,8 +46,9 @@ function createTestClock() {
  */
 export function setUpTestServer({
   environment = {},
+  restoreDatabase,
   ...serverOptions
-}: Partial<ServerOptions> & {environment?: Record<string, string>} = {}) {
+}: TestServerOptions = {}) {
   const testServer = {
     server: undefined as unknown as FastifyInstance,
     db: undefined as unknown as Database,
@@ -56,6 +63,7 @@ export function setUpTestServer({
     testServer.database = await createTemporaryDatabase();
     const {url} = testServer.database;
     testServer.db = openDatabase(url, 5);
+    await restoreDatabase?.(url);
     await applyMigrations(testServer.db);
     testServer.server = await buildServer({
       db: testServer.db,

@@ -22,7 +22,6 @@ export const linkRoutes: FastifyPluginCallbackZod = (server, _options, done) => 
         return reply
           .code(recipient ? 200 : 410)
           .type('text/html; charset=utf-8')
-
           .send(
             recipient
               ? renderLinkPage(kind, {...recipient, token, publicUrl})
