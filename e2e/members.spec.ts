@@ -64,7 +64,7 @@ test('the owner grants a permission, then deactivates the user', async ({page, s
   await openApp(page, shop.owner, '/users');
   await row.click();
   await page.getByRole('switch', {name: 'Give discounts'}).click();
-  await page.getByRole('button', {name: 'Save', exact: true}).click();
+  await page.getByRole('button', {name: 'Save user'}).click();
   await row.click();
   expect((await cashier.api.getProfile()).member.permissions).toEqual(['sell', 'discount']);
   await expect(page.getByRole('switch', {name: 'Give discounts'})).toBeChecked();

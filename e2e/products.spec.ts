@@ -150,5 +150,5 @@ test('categories form a tree that filters products, which are archived or delete
   await productRows.click();
   await getButton(page, 'Delete').click();
   await clickDialogButton(page, 'Delete');
-  await expect(page.getByText('No products found')).toBeVisible();
+  await expect(page.getByText('No products match')).toBeVisible();
 });

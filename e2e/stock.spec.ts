@@ -70,7 +70,7 @@ test('moves stock out when a transfer is sent and in when it is received', async
   await openApp(page, shop.owner, '/transfers', shop.branch.id);
   const destinationSelect = page.getByLabel('To', {exact: true});
 
-  await getButton(page, 'New transfer').click();
+  await getButton(page, 'Add a transfer').click();
   await destinationSelect.selectOption({label: 'Shop floor · High Street'});
   await addItems(page, 'Linen shirt', {Quantity: '5'});
   await expect(getGroup(page, 'Available: 12')).toBeVisible();

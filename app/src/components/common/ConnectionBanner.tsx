@@ -35,7 +35,7 @@ function useHasJustReconnected(): boolean {
   return hasJustReconnected;
 }
 
-export function ConnectionBanner() {
+export function ConnectionBanner({isUsableOffline}: {isUsableOffline?: boolean}) {
   const {colors} = useTheme();
   const navigation = useNavigation();
   const routeName = useRoute().name;
@@ -53,9 +53,7 @@ export function ConnectionBanner() {
   }
   const syncStatus = failedSaleCount > 0 ? STATUSES.failed : STATUSES.syncing;
   const onlineStatus = hasJustReconnected ? STATUSES.reconnected : syncStatus;
-  const offlineStatus = ['Sell', 'QueuedSales'].includes(routeName)
-    ? STATUSES.selling
-    : STATUSES.readOnly;
+  const offlineStatus = isUsableOffline ? STATUSES.selling : STATUSES.readOnly;
   const {tone, icon, label} = isOnline ? onlineStatus : offlineStatus;
   const {foreground, background} = TONES[tone];
   return (

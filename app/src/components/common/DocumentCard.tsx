@@ -1,10 +1,11 @@
-import {formatVariantName, type LinePreview} from '@plumtill/domain';
+import type {LinePreview} from '@plumtill/domain';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {formatQty} from '../../utils/formatNumber';
 import {type ColorName, createThemedStyles, RADIUS, SPACING} from '../../utils/theme';
 import {Card, Divider, type Status, StatusChip, Text} from '../ui';
+import {VariantNameLine} from './VariantNameLine';
 
 interface DocumentCardProps {
   /** Small and upper-case, above the title. */
@@ -39,7 +40,7 @@ export function DocumentCard({
           <Text variant="overline" color="textSecondary" numberOfLines={1}>
             {label}
           </Text>
-          <Text variant="heading" numberOfLines={2}>
+          <Text variant="heading" numberOfLines={onPress ? 2 : undefined}>
             {title}
           </Text>
         </View>
@@ -54,9 +55,7 @@ export function DocumentCard({
                   {formatQty(line.qty)}
                 </Text>
               </View>
-              <Text variant="detail" numberOfLines={1} style={styles.fill}>
-                {formatVariantName(line)}
-              </Text>
+              <VariantNameLine {...line} textVariant="detail" />
             </View>
           ))}
           {preview.lineCount > preview.previewLines.length && (

@@ -54,7 +54,7 @@ export function ItemList<Item>({
 }
 
 const styles = StyleSheet.create({
-  content: {paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md},
+  content: {flexGrow: 1, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md},
   header: {gap: SPACING.md, paddingBottom: SPACING.md},
   item: {paddingBottom: SPACING.md},
 });

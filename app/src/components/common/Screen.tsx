@@ -24,6 +24,8 @@ interface ScreenProps {
   /** False for content that scrolls and pads itself, such as a list. */
   isScrollable?: boolean;
   isFullWidth?: boolean;
+  /** Without it, the offline banner calls the screen read-only. */
+  isUsableOffline?: boolean;
   onRefresh?: () => Promise<unknown>;
   children: ReactNode;
 }
@@ -37,6 +39,7 @@ export function Screen({
   footer,
   isScrollable = true,
   isFullWidth,
+  isUsableOffline,
   onRefresh,
   children,
 }: ScreenProps) {
@@ -76,7 +79,7 @@ export function Screen({
           </Text>
         )}
       </HeaderBar>
-      <ConnectionBanner />
+      <ConnectionBanner isUsableOffline={isUsableOffline} />
       <View
         style={[
           styles.fill,

@@ -24,6 +24,12 @@ function InlineLayer({onRequestClose, children}: ModalLayerProps) {
  */
 const DialogLayer = Platform.OS === 'ios' ? InlineLayer : ModalLayer;
 
+/**
+ * The scrim takes the initial focus, so a scanner's Enter key presses no button. Android reads -1
+ * as not focusable at all.
+ */
+const SCRIM_TAB_INDEX = Platform.OS === 'android' ? 0 : -1;
+
 export function ConfirmationDialog() {
   const styles = useStyles();
   const confirmation = useOverlayStore(state => state.confirmation);
@@ -33,8 +39,7 @@ export function ConfirmationDialog() {
   const {title, message, confirmLabel, cancelLabel = 'Cancel', isDestructive} = confirmation;
   return (
     <DialogLayer label={title} onRequestClose={() => resolveConfirmation(false)}>
-      {/* The scrim takes the initial focus, so a scanner's Enter key presses no button. */}
-      <View tabIndex={-1} style={styles.scrim}>
+      <View tabIndex={SCRIM_TAB_INDEX} style={styles.scrim}>
         <View style={styles.dialog}>
           <ScrollView contentContainerStyle={styles.text}>
             <Text role="heading" aria-level={2} variant="title">

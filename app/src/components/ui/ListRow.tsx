@@ -10,8 +10,6 @@ import {Text} from './Text';
 
 interface ListRowProps {
   title: string;
-  /** For a title whose end tells it apart, such as a variant's name. */
-  isTitleUntruncated?: boolean;
   subtitle?: string;
   status?: Status;
   icon?: IconName;
@@ -29,7 +27,6 @@ interface ListRowProps {
 
 export function ListRow({
   title,
-  isTitleUntruncated,
   subtitle,
   status,
   icon,
@@ -45,29 +42,29 @@ export function ListRow({
   return (
     <Container role={props.onPress ? 'button' : 'group'} {...props} style={styles.row}>
       {icon ? <IconBadge icon={icon} tone={tone} /> : leading}
-      <View style={styles.text}>
-        <Text variant="strong" numberOfLines={isTitleUntruncated ? undefined : 2}>
-          {title}
-        </Text>
-        {Boolean(subtitle) && (
-          <Text variant="detail" color="textSecondary">
-            {subtitle}
-          </Text>
-        )}
-        {status && <StatusChip {...status} style={styles.status} />}
-      </View>
-      {value !== undefined && (
-        <View style={styles.value}>
-          <Text weight="bold" color={valueColor} isTabular>
-            {value}
-          </Text>
-          {Boolean(valueCaption) && (
-            <Text variant="caption" color="textSecondary">
-              {valueCaption}
+      <View style={styles.content}>
+        <View style={styles.text}>
+          <Text variant="strong">{title}</Text>
+          {Boolean(subtitle) && (
+            <Text variant="detail" color="textSecondary">
+              {subtitle}
             </Text>
           )}
+          {status && <StatusChip {...status} style={styles.status} />}
         </View>
-      )}
+        {value !== undefined && (
+          <View style={styles.value}>
+            <Text weight="bold" color={valueColor} isTabular>
+              {value}
+            </Text>
+            {Boolean(valueCaption) && (
+              <Text variant="caption" color="textSecondary">
+                {valueCaption}
+              </Text>
+            )}
+          </View>
+        )}
+      </View>
       {trailing ?? (props.onPress && <Icon name="chevron-right" size={20} />)}
     </Container>
   );
@@ -81,7 +78,16 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingVertical: 10,
   },
-  text: {flex: 1},
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.md,
+  },
+  // A value wider than the other half wraps under the text.
+  text: {flexGrow: 1, flexBasis: '50%'},
   status: {marginTop: SPACING.xs},
   value: {alignItems: 'flex-end'},
 });

@@ -88,11 +88,11 @@ function VisibleSheet({
             ]}>
             <View style={styles.header}>
               <View style={styles.fill}>
-                <Text role="heading" aria-level={2} variant="title" numberOfLines={2}>
+                <Text role="heading" aria-level={2} variant="title" numberOfLines={3}>
                   {title}
                 </Text>
                 {Boolean(subtitle) && (
-                  <Text variant="detail" color="textSecondary" numberOfLines={2}>
+                  <Text variant="detail" color="textSecondary" numberOfLines={3}>
                     {subtitle}
                   </Text>
                 )}

@@ -1,5 +1,4 @@
 import {createContext, use, useMemo, useState} from 'react';
-import {Keyboard} from 'react-native';
 import {createStore, useStore} from 'zustand';
 
 import {useCatalog} from '../../services/catalog/hooks';
@@ -37,10 +36,7 @@ export function usePosContextValue(shiftId: string) {
       dismissChanges: () => cartStore.store.setState({changes: []}),
       setSearch: (search: string) => viewStore.setState({search}),
       closeSheet: () => viewStore.setState({sheet: null}),
-      openSheet: (sheet: PosSheetState) => {
-        Keyboard.dismiss();
-        viewStore.setState({sheet});
-      },
+      openSheet: (sheet: PosSheetState) => viewStore.setState({sheet}),
     }),
     [cartStore, viewStore, catalog, submitSale, shiftId],
   );

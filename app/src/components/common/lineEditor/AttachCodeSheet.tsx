@@ -38,7 +38,6 @@ export function AttachCodeSheet({code, onClose}: {code: string; onClose: () => v
       getKey={variant => variant.variantId}
       renderItem={variant => (
         <ListRow
-          isTitleUntruncated
           title={formatVariantName(variant)}
           subtitle={`${variant.sku} · ${variant.barcode ?? 'No barcode'}`}
           onPress={() => attachment.run(variant)}

@@ -52,7 +52,7 @@ function NoProductsState({hasSearch, onLeave}: {hasSearch: boolean; onLeave: () 
   ) : (
     <EmptyState
       icon={hasSearch ? 'search-off' : 'checkroom'}
-      title={hasSearch ? 'No match' : 'No products yet'}
+      title={hasSearch ? 'No products match' : 'No products yet'}
       message="If it is new, add the product first. What you have entered so far is kept."
       action={canOpen('ProductForm') && {label: 'Add a product', onPress: openProductForm}}
     />

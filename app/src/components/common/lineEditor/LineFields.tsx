@@ -19,6 +19,9 @@ import {
   toCostedQty,
 } from './lineStore';
 
+/** On a small phone, a longer unitCost needs the width of the suffix. */
+const MAX_SUFFIXED_COST_LENGTH = 7;
+
 export interface LineProps {
   store: LineStore;
   line: EditorLine;
@@ -95,7 +98,7 @@ export function LineQtyField({minQty, ...props}: LineProps & {minQty: 0 | 1}) {
 
 export function LineCostField(props: LineProps) {
   const styles = useStyles();
-  const {variant, errors} = props.line;
+  const {variant, errors, unitCost = ''} = props.line;
   return (
     <LineInput
       {...props}
@@ -103,7 +106,7 @@ export function LineCostField(props: LineProps) {
       kind="decimal"
       label={`Unit cost of ${formatVariantName(variant)}`}
       placeholder="Cost"
-      suffix="each"
+      suffix={unitCost.length > MAX_SUFFIXED_COST_LENGTH ? undefined : 'each'}
       schema={costInputSchema}
       error={errors?.unitCost}
       style={styles.costField}

@@ -2,12 +2,13 @@ import {createLedgerEntrySchema} from '@plumtill/domain';
 import {useWatch} from 'react-hook-form';
 
 import {Screen} from '../../../components/common/Screen';
-import {FormSelect, FormTextField, useApiForm} from '../../../components/form';
+import {FormAmountField, FormSelect, FormTextField, useApiForm} from '../../../components/form';
 import {Button, Notice} from '../../../components/ui';
+import {useBranch} from '../../../hooks/useBranch';
 import {useBranchOptions} from '../../../hooks/useBranchOptions';
 import type {ScreenProps} from '../../../navigation/screenDefinition';
 import {useApi} from '../../../services/appServices';
-import {useActiveBranch, useBranches} from '../../../store/sessionStore';
+import {useActiveBranch} from '../../../store/sessionStore';
 import {ENTRY_KINDS} from '../entryKinds';
 
 const DRAWER_ADVICE = {
@@ -35,22 +36,27 @@ export function LedgerEntryFormScreen({navigation, route}: ScreenProps<'LedgerEn
     onSuccess: () => navigation.goBack(),
   });
   const {control} = form;
-  const branchId = useWatch({control, name: 'branchId'});
-  const currency = useBranches().find(branch => branch.id === branchId)?.currency;
+  const {currency} = useBranch(useWatch({control, name: 'branchId'}));
 
   return (
     <Screen
-      title={`New ${label.toLowerCase()}`}
-      footer={<Button label="Save" isLoading={form.isPending} onPress={form.submit} />}>
+      title={`New ${kind}`}
+      footer={<Button label={`Save ${kind}`} isLoading={form.isPending} onPress={form.submit} />}>
       {branchOptions.length > 1 && (
-        <FormSelect control={control} name="branchId" label="Branch" options={branchOptions} />
+        <FormSelect
+          control={control}
+          name="branchId"
+          label="Branch"
+          icon="storefront"
+          options={branchOptions}
+        />
       )}
-      <FormTextField
+      <FormAmountField
         control={control}
         name="amount"
         label="Amount"
-        kind="decimal"
-        suffix={currency}
+        currency={currency}
+        autoFocus
       />
       <FormTextField
         control={control}

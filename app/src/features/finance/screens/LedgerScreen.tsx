@@ -72,7 +72,7 @@ export function LedgerScreen({navigation}: ScreenProps<'Ledger'>) {
     kind || range ? (
       <EmptyState
         icon="search-off"
-        title="No matching entries"
+        title="No entries match"
         message="Try other dates or another kind."
         action={{label: 'Show all entries', onPress: clearFilters}}
       />

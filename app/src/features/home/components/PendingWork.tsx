@@ -34,7 +34,7 @@ const FIGURES = [
     route: 'SaleReviews',
     label: 'Sales to review',
     icon: 'flag',
-    tone: 'danger',
+    tone: 'warning',
   },
 ] as const;
 

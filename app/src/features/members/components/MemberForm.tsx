@@ -74,7 +74,7 @@ export function MemberForm({member}: {member?: Member}) {
       subtitle={member?.authUserId ? member.email : undefined}
       footer={
         <Button
-          label={member ? 'Save' : 'Send invite'}
+          label={member ? 'Save user' : 'Send invite'}
           isLoading={form.isPending}
           onPress={form.submit}
         />

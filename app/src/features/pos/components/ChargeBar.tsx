@@ -1,6 +1,7 @@
-import {formatAttrs, sumQty} from '@plumtill/domain';
+import {sumQty} from '@plumtill/domain';
 import {StyleSheet, View} from 'react-native';
 
+import {VariantNameLine} from '../../../components/common/VariantNameLine';
 import {Button, Icon, Text} from '../../../components/ui';
 import {useBranchFormat} from '../../../hooks/useBranchFormat';
 import {formatCount, formatQty} from '../../../utils/formatNumber';
@@ -40,19 +41,14 @@ function LastItem() {
       </View>
     );
   }
-  const attrsLabel = formatAttrs(line.attrs);
   return (
     <View testID="last-item" aria-live="polite" style={styles.row}>
       <Icon name="check-circle" size={16} color="success" />
-      {/* Two texts, so that a long name is truncated before the size and colour are. */}
-      <View style={styles.itemName}>
-        <Text variant="label" numberOfLines={1} style={styles.productName}>
-          {formatQty(line.qty)} × {line.productName}
-        </Text>
-        <Text variant="label" numberOfLines={1} style={styles.attrs}>
-          {attrsLabel && `\u00A0(${attrsLabel})`}
-        </Text>
-      </View>
+      <VariantNameLine
+        productName={`${formatQty(line.qty)} × ${line.productName}`}
+        attrs={line.attrs}
+        textVariant="label"
+      />
       <Text variant="detail" color="textSecondary" isTabular>
         {formatAmount(line.unitPrice)}
         {line.qty > 1 && ' each'}
@@ -106,9 +102,6 @@ const useStyles = createThemedStyles(({colors}) =>
     },
     row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
     fill: {flex: 1},
-    itemName: {flex: 1, flexDirection: 'row'},
-    productName: {flexShrink: 1},
-    attrs: {flexShrink: 0, maxWidth: '60%'},
     stepButton: {minWidth: 124},
   }),
 );

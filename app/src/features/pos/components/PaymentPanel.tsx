@@ -121,7 +121,6 @@ function TenderButtons() {
             key={paidCash}
             {...getButtonProps(formatAmount(paidCash), {paidCash})}
             variant="tonal"
-            icon="payments"
             style={styles.suggestion}
           />
         ))}

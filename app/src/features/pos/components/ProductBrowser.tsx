@@ -107,7 +107,7 @@ function NoProducts({hasSearch}: {hasSearch: boolean}) {
       <EmptyState
         icon="cloud-off"
         tone="warning"
-        title="Products didn't load"
+        title="Couldn't load your products"
         message="Connect once to download them. After that the till works offline."
         action={{label: 'Try again', onPress: () => void catalog.refresh()}}
       />

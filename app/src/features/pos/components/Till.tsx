@@ -97,7 +97,8 @@ export function Till({shiftId}: {shiftId: string}) {
           },
       ]}
       isScrollable={false}
-      isFullWidth>
+      isFullWidth
+      isUsableOffline>
       {isEditing && <ExchangeBanner />}
       <View style={[styles.fill, isWideLayout && styles.columns]}>
         <View style={hasProducts && styles.fill}>

@@ -7,7 +7,7 @@ import {ScannerField} from '../../../components/common/ScannerField';
 import {Screen} from '../../../components/common/Screen';
 import {showToast, Spinner} from '../../../components/ui';
 import {useCatalogRefreshOnFocus} from '../../../services/catalog/hooks';
-import {useOpenShift} from '../../../services/openShift/hooks';
+import {useOpenShift, useOpenShiftCache} from '../../../services/openShift/hooks';
 import {useCartStore} from '../../../store/cartStore';
 import {useIsOnline} from '../../../store/connectionStore';
 import {Till} from '../components/Till';
@@ -27,6 +27,9 @@ export function PosScreen() {
       </Screen>
     );
   }
+  if (status === 'unavailable') {
+    return <UnavailableTill />;
+  }
   return shift ? <OpenTill shiftId={shift.id} /> : <ClosedTill />;
 }
 
@@ -35,6 +38,21 @@ function OpenTill({shiftId}: {shiftId: string}) {
     <PosContext value={usePosContextValue(shiftId)}>
       <Till shiftId={shiftId} />
     </PosContext>
+  );
+}
+
+function UnavailableTill() {
+  const {refresh} = useOpenShiftCache();
+  return (
+    <Screen>
+      <EmptyState
+        icon="cloud-off"
+        tone="warning"
+        title="Couldn't load your shift"
+        message="Check the connection and try again."
+        action={{label: 'Try again', onPress: () => void refresh()}}
+      />
+    </Screen>
   );
 }
 

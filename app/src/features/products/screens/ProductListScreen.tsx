@@ -59,7 +59,7 @@ export function ProductListScreen({navigation}: ScreenProps<'Products'>) {
           isFiltered ? (
             <EmptyState
               icon="search-off"
-              title="No products found"
+              title="No products match"
               message={describeEmptyResult(search, archived)}
             />
           ) : (

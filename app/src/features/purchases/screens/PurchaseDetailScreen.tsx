@@ -75,7 +75,6 @@ function PurchaseDetail({purchase, navigation}: {purchase: Purchase} & Pick<Prop
     return (
       <ListCard>
         <ListRow
-          isTitleUntruncated
           title={formatVariantName(line)}
           subtitle={`${formatQty(line.qty)} × ${format.formatCost(line.unitCost)}${returnedText}`}
           status={getDifferenceStatus(line.qty - line.orderedQty)}

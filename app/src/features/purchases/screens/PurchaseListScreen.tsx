@@ -57,7 +57,7 @@ export function PurchaseListScreen({navigation}: ScreenProps<'Purchases'>) {
   return (
     <Screen
       isScrollable={false}
-      actions={[{icon: 'add', label: 'New purchase', onPress: openForm}]}
+      actions={[{icon: 'add', label: 'New purchase', caption: 'New', onPress: openForm}]}
       toolbar={
         <>
           <SegmentedTabs options={STATUS_TABS} value={status} onChange={setStatus} />
@@ -81,7 +81,7 @@ export function PurchaseListScreen({navigation}: ScreenProps<'Purchases'>) {
           search ? (
             <EmptyState
               icon="search-off"
-              title="No match"
+              title="No purchases match"
               message={`No ${status} purchase has that supplier or invoice number.`}
               action={{
                 label: isDraftTab ? 'Search received' : 'Search drafts',
@@ -92,7 +92,7 @@ export function PurchaseListScreen({navigation}: ScreenProps<'Purchases'>) {
             <EmptyState
               icon="local-shipping"
               {...EMPTY_STATES[status]}
-              action={{label: 'Add a purchase', icon: 'add', onPress: openForm}}
+              action={{label: 'Add a purchase', onPress: openForm}}
             />
           )
         }

@@ -55,6 +55,7 @@ export function QueuedSalesScreen() {
     <Screen
       title="Queued sales"
       isScrollable={false}
+      isUsableOffline
       toolbar={hasDismissedSales && <SegmentedTabs options={TABS} value={tab} onChange={setTab} />}
       footer={
         canSync && (

@@ -54,7 +54,7 @@ export function SaleHistory({
     search || dateRange || shiftId ? (
       <EmptyState
         icon="search-off"
-        title="No sales found"
+        title="No sales match"
         message={
           search
             ? 'Try the number or code on the receipt, a product name or a barcode.'

@@ -14,7 +14,7 @@ export function DifferenceBar({status, caption}: {status: Status; caption?: stri
       style={[styles.bar, {backgroundColor}]}>
       <View style={styles.result}>
         <Icon name={status.icon} size={20} color={foreground} />
-        <Text variant="heading" color={foreground} isTabular>
+        <Text variant="heading" color={foreground} isTabular style={styles.label}>
           {status.label}
         </Text>
       </View>
@@ -38,5 +38,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.control,
   },
-  result: {flexDirection: 'row', alignItems: 'center', gap: 6},
+  result: {flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 6},
+  label: {flexShrink: 1},
 });

@@ -79,7 +79,13 @@ function ShiftCloseForm({shift, onClosed}: {shift: Shift; onClosed: () => void})
   });
   const {control} = form;
   const values = useWatch({control});
-  const countedCash = cashCountSchema.safeParse(values).data?.countedCash;
+  const isCountStarted =
+    values.method === 'total' ||
+    Boolean(values.otherCash) ||
+    values.denominations?.some(({count}) => count);
+  const countedCash = isCountStarted
+    ? cashCountSchema.safeParse(values).data?.countedCash
+    : undefined;
   const difference = countedCash && serializeAmount(toDecimal(countedCash).minus(expectedCash));
   const isNoteRequired = countedCash !== undefined && countedCash !== expectedCash;
 

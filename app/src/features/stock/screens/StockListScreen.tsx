@@ -45,7 +45,6 @@ export function StockListScreen({navigation, route}: ScreenProps<'Stock'>) {
     return (
       <ListCard>
         <ListRow
-          isTitleUntruncated
           title={formatVariantName(level)}
           subtitle={`${level.warehouseName} · ${branch?.name ?? level.sku}`}
           status={getStockStatus(level)}
@@ -62,7 +61,7 @@ export function StockListScreen({navigation, route}: ScreenProps<'Stock'>) {
       return (
         <EmptyState
           icon="search-off"
-          title="No match"
+          title="No items match"
           message="Nothing here has that name, SKU or barcode."
         />
       );

@@ -64,7 +64,6 @@ function TransferDetail({transfer, onDeleted}: {transfer: Transfer; onDeleted: (
         renderItem={line => (
           <ListCard>
             <ListRow
-              isTitleUntruncated
               title={formatVariantName(line)}
               subtitle={line.sku}
               value={formatQty(line.qty)}

@@ -25,7 +25,7 @@ import {Button, Notice} from '../../../components/ui';
 import {useApiQuery} from '../../../hooks/useApiQuery';
 import {useProductStock} from '../../../hooks/useProductStock';
 import {getWarehouseOptions, useWarehouses} from '../../../hooks/useWarehouses';
-import type {ScreenProps} from '../../../navigation/screenDefinition';
+import {type ScreenProps, useCanOpen} from '../../../navigation/screenDefinition';
 import {useApi} from '../../../services/appServices';
 import {formatQty} from '../../../utils/formatNumber';
 import {getDifferenceStatus} from '../../../utils/getDifferenceStatus';
@@ -85,6 +85,7 @@ interface TransferFormProps extends Pick<Props, 'navigation'> {
 
 function TransferForm({title, navigation, transfer, defaultWarehouse}: TransferFormProps) {
   const api = useApi();
+  const canAddWarehouse = useCanOpen()('WarehouseForm');
   const hasSameCurrency = ({currency}: Warehouse) => currency === defaultWarehouse.currency;
   const sources = useWarehouses().data?.items.filter(hasSameCurrency) ?? [defaultWarehouse];
   const destinations =
@@ -130,8 +131,16 @@ function TransferForm({title, navigation, transfer, defaultWarehouse}: TransferF
           {destinations.length === 1 && (
             <Notice
               tone="warning"
-              message="A transfer needs a second warehouse with the same currency. The owner can add one under Warehouses."
-            />
+              message="A transfer needs a second warehouse with the same currency. The owner can add one.">
+              {canAddWarehouse && (
+                <Button
+                  label="Add a warehouse"
+                  variant="outlined"
+                  isCompact
+                  onPress={() => navigation.navigate('WarehouseForm')}
+                />
+              )}
+            </Notice>
           )}
           <FormSelect
             control={form.control}

@@ -25,11 +25,7 @@ export function TransferListScreen({navigation}: ScreenProps<'Transfers'>) {
   const [filter, setFilter] = useState<StatusFilter>('all');
   const status = filter === 'all' ? undefined : filter;
   const query = usePagedQuery('listTransfers', [{branchId: branch.id, status}]);
-  const createAction = {
-    label: 'New transfer',
-    icon: 'add',
-    onPress: () => navigation.navigate('TransferForm'),
-  } as const;
+  const addAction = {label: 'Add a transfer', onPress: () => navigation.navigate('TransferForm')};
   return (
     <Screen
       title="Transfers"
@@ -38,7 +34,7 @@ export function TransferListScreen({navigation}: ScreenProps<'Transfers'>) {
       toolbar={
         <FilterChips label="Status" options={STATUS_FILTERS} value={filter} onChange={setFilter} />
       }
-      footer={query.data?.pages[0]?.items[0] && <Button {...createAction} />}>
+      footer={query.data?.pages[0]?.items[0] && <Button icon="add" {...addAction} />}>
       <PagedList
         key={filter}
         query={query}
@@ -56,7 +52,7 @@ export function TransferListScreen({navigation}: ScreenProps<'Transfers'>) {
             icon="swap-horiz"
             title={status ? `No ${status} transfers` : 'No transfers yet'}
             message="A transfer moves stock to another warehouse or branch."
-            action={createAction}
+            action={addAction}
           />
         }
       />
