@@ -1,7 +1,7 @@
 import {existsSync} from 'node:fs';
 
 /** Reads .env from the working directory, if it exists. A variable that is already set wins. */
-export function loadEnvironmentFile(): void {
+export default function loadEnvironmentFile(): void {
   if (existsSync('.env')) {
     process.loadEnvFile('.env');
   }

@@ -3,7 +3,7 @@ import {networkInterfaces} from 'node:os';
 import {parseConfig} from '@plumtill/server/src/config';
 
 import {DEMO_LOGINS, DEMO_PASSWORD} from './demo/logins';
-import {loadEnvironmentFile} from './loadEnvironmentFile';
+import loadEnvironmentFile from './loadEnvironmentFile';
 import {runExpo} from './runExpo';
 import {startDevServer} from './server/startDevServer';
 

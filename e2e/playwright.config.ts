@@ -1,6 +1,6 @@
 import {defineConfig} from '@playwright/test';
 
-import {loadEnvironmentFile} from '../dev/loadEnvironmentFile';
+import loadEnvironmentFile from '../dev/loadEnvironmentFile';
 import {getChromiumLaunchOptions} from './support/chromium';
 
 loadEnvironmentFile();
