@@ -18,7 +18,7 @@ it('opens the device storage of version 1.0.0 without a connection', async () =>
   expect(screen.getByText('High Street')).toBeOnTheScreen();
   expect(screen.getByText('Clothing')).toBeOnTheScreen();
   expect(screen.getByText('Charge £7.00')).toBeOnTheScreen();
-  fireEvent.press(screen.getByRole('button', {name: /^Held carts/}));
+  fireEvent.press(screen.getByRole('button', {name: /^Held, /}));
   expect(await screen.findByText('Fitting room 2')).toBeOnTheScreen();
   expect(syncSales.mock.calls[0][0]).toMatchObject([
     {

@@ -53,10 +53,10 @@ test('starts without a connection, with search, held carts and stock', async ({p
   await openCart(page);
   await getButton(page, 'Hold').click();
   await getButton(page, 'Hold cart').click();
-  await expect(getButton(page, /^Held carts/)).toBeVisible();
+  await expect(getButton(page, /^Held, /)).toBeVisible();
 
   await page.reload();
-  await getButton(page, /^Held carts/).click();
+  await getButton(page, /^Held, /).click();
   await getButton(page, /^Held Cart/).click();
   await expect(page.getByRole('dialog')).toBeHidden();
   await scanCodes(page, SHIRT_BARCODE);

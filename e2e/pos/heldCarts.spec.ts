@@ -27,13 +27,13 @@ test('carts survive a restart, and a resumed cart says what changed', async ({pa
   await expect(getChargeButton(page)).toHaveText('Charge £8.80');
   await shop.owner.api.updateVariant(shirt.variants[0].id, {price: '45.00'});
   await shop.owner.api.updateProduct(scarf.id, {archived: true});
-  await getButton(page, 'Held carts').click();
+  await getButton(page, /^Held, /).click();
   await getButton(page, /^Held Anna/).click();
   await expect(page.getByText('Linen shirt is now £45.00 (was £50.00).')).toBeVisible();
   await expect(page.getByText('Silk scarf is no longer on sale and was removed.')).toBeVisible();
   await expect(getChargeButton(page)).toHaveText('Charge £49.50');
 
-  await getButton(page, 'Held carts').click();
+  await getButton(page, /^Held, /).click();
   await getButton(page, 'Delete Table 4').click();
   await getButton(page, 'Delete cart').click();
   await expect(getButton(page.getByRole('dialog'), /^Held /)).toHaveText([/£8\.80/]);

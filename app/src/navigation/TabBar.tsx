@@ -14,6 +14,8 @@ const SELL_BUTTON_RISE = 18;
 export function TabBar({state, navigation, insets}: BottomTabBarProps) {
   const styles = useStyles();
   const canOpen = useCanOpen();
+  // More takes the width of a hidden Purchases tab, which keeps Sell in the centre.
+  const doubleWidthTabName = canOpen('Sell') && !canOpen('Purchases') && 'More';
   return (
     <View style={[styles.container, {paddingBottom: Math.max(insets.bottom, SPACING.sm)}]}>
       <View role="tablist" style={styles.tabs}>
@@ -28,7 +30,7 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
               aria-label={name}
               aria-selected={isSelected}
               onPress={() => navigation.navigate(name)}
-              style={styles.tab}>
+              style={[styles.tab, name === doubleWidthTabName && styles.doubleWidthTab]}>
               {name === 'Sell' ? (
                 <View style={styles.sellButton}>
                   <Icon name={icon} size={28} color="onAccent" />
@@ -74,6 +76,7 @@ const useStyles = createThemedStyles(({colors, shadows}) =>
       boxShadow: shadows.floating,
     },
     tab: {flex: 1, alignItems: 'center', justifyContent: 'flex-end', gap: 2, paddingBottom: 10},
+    doubleWidthTab: {flex: 2},
     indicator: {
       paddingHorizontal: 14,
       paddingVertical: SPACING.xs,

@@ -42,7 +42,7 @@ function ShiftStatus() {
     <View style={styles.row}>
       {status === 'ready' && (
         <>
-          <Icon name={shift ? 'lock-open' : 'lock-outline'} size={12} color={color} />
+          <Icon name={shift ? 'lock-open' : 'lock'} size={12} color={color} />
           <Text variant="caption" weight="semiBold" color={color}>
             {shift ? 'Shift open' : 'No open shift'}
           </Text>

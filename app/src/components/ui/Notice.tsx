@@ -35,7 +35,7 @@ export function Notice({message, title, tone = 'brand', icon, children}: NoticeP
           </Text>
         )}
         <Text variant="detail">{message}</Text>
-        {children}
+        {Boolean(children) && <View style={styles.actions}>{children}</View>}
       </View>
     </View>
   );
@@ -49,4 +49,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
   },
   body: {flex: 1, gap: SPACING.xs},
+  actions: {marginTop: SPACING.xs},
 });

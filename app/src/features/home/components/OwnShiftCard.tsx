@@ -28,7 +28,7 @@ export function OwnShiftCard() {
         />
       ) : (
         <ListRow
-          icon="lock-outline"
+          icon="lock"
           tone="neutral"
           title="Your till is closed"
           trailing={

@@ -6,6 +6,7 @@ import {Screen} from '../../../components/common/Screen';
 import type {HeaderAction} from '../../../components/ui';
 import {useCatalogState} from '../../../services/catalog/hooks';
 import {useActiveBranch, usePermission} from '../../../store/sessionStore';
+import {formatCount} from '../../../utils/formatNumber';
 import {createThemedStyles, useIsWideLayout} from '../../../utils/theme';
 import {useCartState, usePos} from '../posContext';
 import {ActiveSheet} from './ActiveSheet';
@@ -83,7 +84,7 @@ export function Till({shiftId}: {shiftId: string}) {
         step !== 'payment' &&
           heldCartCount > 0 && {
             icon: 'pause-circle-outline',
-            label: 'Held carts',
+            label: `Held, ${formatCount(heldCartCount, 'cart')}`,
             caption: 'Held',
             badgeCount: heldCartCount,
             onPress: () => openSheet({name: 'heldCarts'}),

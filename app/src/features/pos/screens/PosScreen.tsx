@@ -65,7 +65,7 @@ function ClosedTill() {
     <Screen>
       <ScannerField isHidden onScan={() => showToast('Open a shift first.', 'warning')} />
       <EmptyState
-        icon={isOnline ? 'lock-outline' : 'cloud-off'}
+        icon={isOnline ? 'lock' : 'cloud-off'}
         tone={isOnline ? 'brand' : 'warning'}
         title="Open a shift to start selling"
         message={

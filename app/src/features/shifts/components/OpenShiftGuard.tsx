@@ -31,7 +31,7 @@ export function OpenShiftGuard({title, shiftId, children}: OpenShiftGuardProps) 
           <AccessDenied />
         ) : (
           <EmptyState
-            icon="lock-outline"
+            icon="lock"
             title="This shift is closed"
             message={`${shift.closedByName} has already counted the drawer.`}
             action={{

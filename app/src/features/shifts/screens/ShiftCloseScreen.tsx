@@ -113,7 +113,7 @@ function ShiftCloseForm({shift, onClosed}: {shift: Shift; onClosed: () => void})
           />
           <Button
             label={TITLE}
-            icon="lock-outline"
+            icon="lock"
             disabled={isBlocked}
             isLoading={form.isPending}
             onPress={form.submit}

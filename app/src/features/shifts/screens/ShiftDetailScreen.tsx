@@ -43,7 +43,7 @@ function ShiftDetail({shift, report}: ShiftData) {
   const closeButton = (
     <Button
       label="Close shift"
-      icon="lock-outline"
+      icon="lock"
       onPress={() => navigation.navigate('ShiftClose', {shiftId})}
     />
   );

@@ -55,6 +55,8 @@ export function StockMoveRow({move, branchId}: {move: StockMove; branchId: strin
         value={formatSignedQty(move.delta)}
         valueColor={isReservation ? 'textSecondary' : signColor}
         valueCaption={isReservation ? 'reserved' : undefined}
+        // Without a chevron, the quantities of all rows align.
+        trailing={false}
         onPress={
           link && canOpen(link.routeName)
             ? () =>
