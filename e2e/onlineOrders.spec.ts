@@ -1,16 +1,5 @@
-import type {Backend} from './support/backend';
 import {expect, openApp, test} from './support/fixtures';
-import type {Shop} from './support/shop';
-
-async function deliverOrder(backend: Backend, shop: Shop, order: object) {
-  const {key} = await shop.owner.api.createStoreKey();
-  const response = await fetch(`${backend.apiUrl}/online-orders/inbound`, {
-    method: 'POST',
-    headers: {'content-type': 'application/json', 'x-store-key': key},
-    body: JSON.stringify({externalId: '1001', customerName: 'Nadia Rahman', ...order}),
-  });
-  expect(response.status).toBe(201);
-}
+import {deliverOrder} from './support/onlineStore';
 
 test('accepting an order reserves stock, and fulfilling it creates an online sale', async ({
   page,
