@@ -1,6 +1,7 @@
 import {Client} from 'pg';
 import {expect, it, vi} from 'vitest';
 
+import {createTestClient} from './support/client';
 import {createInventoryFixture} from './support/inventoryFixture';
 import {buildConflict, buildFieldErrors} from './support/refusals';
 import {setUpTestServer} from './support/testServer';
@@ -116,4 +117,35 @@ it('opens no shift while the last warehouse is being deleted or the branch archi
       () => sendOpening(branch.id),
     ),
   ]).toMatchObject([buildConflict('no_sales_warehouse'), buildConflict('branch_archived')]);
+});
+
+it('takes no order and sends no transfer while the branch is being archived', async () => {
+  const {owner, warehouse, variantId, createBranch, receive} =
+    await createInventoryFixture(testServer);
+  await receive(1, '4');
+  const [kiosk, outlet] = [await createBranch(), await createBranch()];
+  const {key} = await owner.post('/business/store-key');
+  const order = {
+    externalId: '1',
+    customerName: 'Ana',
+    branchId: kiosk.branch.id,
+    lines: [{sku: 'BAG', qty: 1, unitPrice: '10'}],
+  };
+  const transfer = await owner.post('/transfers', {
+    fromWarehouseId: warehouse.id,
+    toWarehouseId: outlet.warehouse.id,
+    lines: [{variantId, qty: 1}],
+  });
+  const sendDuringArchival = ({branch}, sendRequest) =>
+    interleaveRequests(
+      'branches',
+      () => owner.send('PATCH', `/branches/${branch.id}`, {archived: true}),
+      sendRequest,
+    );
+  const store = createTestClient(testServer.server, {'x-store-key': key});
+
+  expect([
+    await sendDuringArchival(kiosk, () => store.send('POST', '/online-orders/inbound', order)),
+    await sendDuringArchival(outlet, () => owner.send('POST', `/transfers/${transfer.id}/send`)),
+  ]).toMatchObject([buildConflict('branch_archived'), buildConflict('branch_archived')]);
 });

@@ -7,6 +7,7 @@ import {onlineOrders} from '../onlineOrders/tables';
 import {shifts} from '../shifts/tables';
 import {transfers} from '../transfers/tables';
 import {warehouses} from '../warehouses/tables';
+import {branches} from './tables';
 
 /** Records that cannot be completed at an archived branch or warehouse. */
 const PENDING_RECORDS = {
@@ -52,6 +53,8 @@ export async function assertBranchArchivable(
   tx: Transaction,
   {id, businessId}: Branch,
 ): Promise<void> {
+  // Waits for the transactions that read `archived` under `key share`, and blocks later ones.
+  await tx.select({id: branches.id}).from(branches).where(eq(branches.id, id)).for('update');
   await assertNonePending(tx, 'shift', and(eq(shifts.branchId, id), eq(shifts.status, 'open')));
   await assertNonePending(
     tx,

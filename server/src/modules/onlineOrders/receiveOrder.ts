@@ -22,7 +22,8 @@ async function resolveBranch(tx: Transaction, businessId: string, branchId: stri
     .from(branches)
     .where(and(eq(branches.businessId, businessId), isCandidate))
     .orderBy(branches.sequence)
-    .limit(1);
+    .limit(1)
+    .for('key share');
   if (!branch) {
     throw branchId
       ? createUnknownIdError('branch', branchId, 'branchId')
