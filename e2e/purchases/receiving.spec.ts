@@ -184,3 +184,19 @@ test('shows the whole of a scanned line at the end of a 30-line delivery', async
   await expect(page.getByRole('switch', {name: 'Backorder the 299 missing'})).toBeVisible();
   await expect(getGroup(page, 'Stock: 0 to 1')).toBeInViewport({ratio: 1});
 });
+
+test('previews the credit of a second supplier return to the cent', async ({page, shop}) => {
+  const purchase = await shop.receiveStock((await shop.createProduct()).variants, 3, '0.335');
+  const lines = [{purchaseLineId: purchase.lines[0].id, qty: 1}];
+  await shop.owner.api.createSupplierReturn(purchase.id, {lines, reason: 'Faulty'});
+  await openApp(page, shop.owner, `/purchases/${purchase.id}/return`);
+
+  await getButton(page, 'Faulty').click();
+  await getButton(page, 'Increase Linen shirt').click();
+  await getButton(page, 'Increase Linen shirt').click();
+  await expect(getGroup(page, 'Credit for 2 items: £0.67')).toBeVisible();
+  await getButton(page, 'Decrease Linen shirt').click();
+  await expect(getGroup(page, 'Credit for 1 item: £0.33')).toBeVisible();
+  await getButton(page, 'Return to supplier').click();
+  await expect(page.getByText('Return saved. £0.33 credited.')).toBeVisible();
+});

@@ -7,16 +7,15 @@ import {formatCount} from '../../../utils/formatNumber';
 
 interface PurchaseTotalProps {
   store: LineStore;
-  label?: string;
   otherCharges?: string;
 }
 
-export function PurchaseTotal({store, label = 'Total', otherCharges = '0'}: PurchaseTotalProps) {
+export function PurchaseTotal({store, otherCharges = '0'}: PurchaseTotalProps) {
   const format = useBranchFormat();
   const lines = useLines(store).map(toCostedQty);
   return (
     <ValueRow
-      label={`${label} for ${formatCount(sumQty(lines), 'item')}`}
+      label={`Total for ${formatCount(sumQty(lines), 'item')}`}
       caption={
         toDecimal(otherCharges).gt(0)
           ? `With ${format.formatAmount(otherCharges)} other charges`

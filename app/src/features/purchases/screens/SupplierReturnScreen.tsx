@@ -19,7 +19,7 @@ import type {ScreenProps} from '../../../navigation/screenDefinition';
 import {useApi} from '../../../services/appServices';
 import {formatQty} from '../../../utils/formatNumber';
 import {LoadedPurchase, type PurchaseWithStock} from '../components/LoadedPurchase';
-import {PurchaseTotal} from '../components/PurchaseTotal';
+import {SupplierCredit} from '../components/SupplierCredit';
 import {reportUnlistedVariant, usePurchaseLines} from '../usePurchaseLines';
 
 const TITLE = 'Return goods';
@@ -101,7 +101,7 @@ function SupplierReturnForm({
       header={<ReasonField control={form.control} name="reason" suggestions={REASONS} />}
       footer={
         <>
-          <PurchaseTotal store={store} label="Credit" />
+          <SupplierCredit store={store} purchase={purchase} />
           <Button label="Return to supplier" isLoading={form.isPending} onPress={form.submit} />
         </>
       }
