@@ -17,6 +17,7 @@ import {startConnectionMonitor} from './src/services/connectionMonitor';
 import {OfflineProvider} from './src/services/OfflineProvider';
 import {queryClient, queryPersister} from './src/services/queryClient';
 import {restoreSession} from './src/services/session';
+import {ThemeProvider} from './src/utils/theme';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -44,15 +45,17 @@ export function App({services}: {services: AppServices}) {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
-        <ServicesContext value={services}>
-          <QueryClientProvider client={queryClient}>
-            <StatusBar style="light" />
-            <OfflineProvider>
-              <RootNavigator />
-            </OfflineProvider>
-            <OverlayHost isRoot />
-          </QueryClientProvider>
-        </ServicesContext>
+        <ThemeProvider>
+          <ServicesContext value={services}>
+            <QueryClientProvider client={queryClient}>
+              <StatusBar style="light" />
+              <OfflineProvider>
+                <RootNavigator />
+              </OfflineProvider>
+              <OverlayHost isRoot />
+            </QueryClientProvider>
+          </ServicesContext>
+        </ThemeProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

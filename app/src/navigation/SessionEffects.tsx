@@ -1,6 +1,7 @@
 import {useQuery} from '@tanstack/react-query';
 
 import {useApi} from '../services/appServices';
+import {SESSION_QUERY_KEY} from '../services/queryClient';
 import {refreshSession} from '../services/session';
 import {useIsOnline} from '../store/connectionStore';
 
@@ -13,7 +14,7 @@ export function SessionEffects() {
   const isOnline = useIsOnline();
   // As a query, the session also refreshes after each save, on reconnect and in the foreground.
   useQuery({
-    queryKey: ['session'],
+    queryKey: [SESSION_QUERY_KEY],
     queryFn: ({signal}) => refreshSession(api, signal).then(() => null),
     initialData: null,
     refetchInterval: isOnline ? REFRESH_INTERVAL_MS : OFFLINE_PROBE_INTERVAL_MS,

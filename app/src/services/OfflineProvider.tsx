@@ -6,7 +6,7 @@ import {useApi} from './appServices';
 import {deviceStorage} from './deviceStorage';
 import {createOfflineServices, type OfflineServices} from './offlineServices';
 import {startOfflineTriggers} from './offlineTriggers';
-import {refreshQueries} from './queryClient';
+import {refreshQueries, refreshQueriesExceptSession} from './queryClient';
 
 const OfflineContext = createContext<OfflineServices | null>(null);
 
@@ -21,7 +21,9 @@ export function OfflineProvider({children}: PropsWithChildren) {
         getActiveBranchId: () => useSessionStore.getState().activeBranchId,
         isOnline: () => useConnectionStore.getState().isOnline,
         getTime: getServerTime,
-        onServerDataChanged: () => void refreshQueries(),
+        // A confirmed sale shows that the session's permissions and tax rate still apply.
+        onServerDataChanged: outcome =>
+          void (outcome === 'confirmed' ? refreshQueriesExceptSession() : refreshQueries()),
       }),
     [api],
   );

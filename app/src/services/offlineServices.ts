@@ -10,6 +10,8 @@ import {createSaleQueue} from './saleQueue/saleQueue';
 /** Above this, one whole refresh takes fewer requests than lookups by id. */
 const MAX_LOOKUP_VARIANT_COUNT = 500;
 
+type SaleOutcome = 'confirmed' | 'refused' | 'synced';
+
 interface OfflineServicesOptions {
   api: ApiClient;
   storage: RecordStorage;
@@ -19,7 +21,7 @@ interface OfflineServicesOptions {
   /** The device's time, corrected by its offset from the server. */
   getTime: () => Date;
   /** Called when sales from this device may have changed what the server reports. */
-  onServerDataChanged: () => void;
+  onServerDataChanged: (outcome: SaleOutcome) => void;
 }
 
 export type OfflineServices = ReturnType<typeof createOfflineServices>;
@@ -33,7 +35,7 @@ export function createOfflineServices(options: OfflineServicesOptions) {
     getCatalog,
     onSaleAnswered: refreshSaleFigures,
     onSalesSynced: sales => {
-      refreshSaleFigures();
+      refreshSaleFigures('synced');
       void refreshSoldVariants(sales);
     },
   });
@@ -71,8 +73,8 @@ export function createOfflineServices(options: OfflineServicesOptions) {
       : undefined;
   }
 
-  function refreshSaleFigures(): void {
-    options.onServerDataChanged();
+  function refreshSaleFigures(outcome: SaleOutcome): void {
+    options.onServerDataChanged(outcome);
     void getActiveCaches()?.openShift.refresh();
   }
 

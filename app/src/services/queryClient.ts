@@ -4,6 +4,7 @@ import {QueryClient} from '@tanstack/react-query';
 import Constants from 'expo-constants';
 
 export const QUERY_STORAGE_PREFIX = 'query-cache';
+export const SESSION_QUERY_KEY = 'session';
 const MAX_STORED_QUERY_AGE_MS = 7 * 24 * 60 * 60 * 1000;
 /** Android cannot read back a row above 2 MB, and a character takes up to 3 bytes. */
 const MAX_STORED_QUERY_LENGTH = 300_000;
@@ -50,6 +51,12 @@ export const queryClient = new QueryClient({
 /** Refetches the reads of the focused screen; other screens refetch when they regain focus. */
 export function refreshQueries(): Promise<void> {
   return queryClient.invalidateQueries();
+}
+
+export function refreshQueriesExceptSession(): Promise<void> {
+  return queryClient.invalidateQueries({
+    predicate: ({queryKey}) => queryKey[0] !== SESSION_QUERY_KEY,
+  });
 }
 
 export async function removeStoredQueries(): Promise<void> {

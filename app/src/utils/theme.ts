@@ -1,3 +1,4 @@
+import {createContext, createElement, type PropsWithChildren, use} from 'react';
 import {useColorScheme, useWindowDimensions} from 'react-native';
 
 const LIGHT_COLORS = {
@@ -117,8 +118,16 @@ export const RADIUS = {small: 8, control: 12, card: 16, sheet: 25, pill: 999} as
 export const SIZES = {touchTarget: 44, control: 50, header: 60, content: 720, sheet: 560} as const;
 const WIDE_LAYOUT_MIN_WIDTH = 768;
 
+const ThemeContext = createContext(LIGHT_THEME);
+
+/** Holds the only subscription to the colour scheme, so that each text and icon needs none. */
+export function ThemeProvider({children}: PropsWithChildren) {
+  const value = useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+  return createElement(ThemeContext, {value}, children);
+}
+
 export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+  return use(ThemeContext);
 }
 
 export function useIsWideLayout(): boolean {

@@ -1,4 +1,4 @@
-import {useCallback} from 'react';
+import {useCallback, useMemo} from 'react';
 import {useStore} from 'zustand';
 
 import {useActiveBranch, useBusiness, useMember, useSessionStore} from '../../store/sessionStore';
@@ -35,19 +35,22 @@ export function useLocalSale(saleId: string): LocalSale | undefined {
 /** The sales that the signed-in member has yet to send. */
 export function useQueuedSaleCount(): number {
   const member = useSessionStore(state => state.profile?.member);
-  return useSaleQueueState(state => selectPendingSales(state.sales, member).length);
+  const sales = useSaleQueueState(state => state.sales);
+  return useMemo(() => selectPendingSales(sales, member).length, [sales, member]);
 }
 
 /** The rejected and unreadable sales that no manager has dismissed. */
 export function useFailedSaleCount(): number {
   const member = useSessionStore(state => state.profile?.member);
-  return useSaleQueueState(state => {
-    const {sales, unreadableSales} = selectVisibleSales(state, member);
+  const sales = useSaleQueueState(state => state.sales);
+  const unreadableSales = useSaleQueueState(state => state.unreadableSales);
+  return useMemo(() => {
+    const visible = selectVisibleSales({sales, unreadableSales}, member);
     return (
-      sales.filter(sale => getSyncStatus(sale) === 'rejected').length +
-      unreadableSales.filter(sale => !sale.isDismissed).length
+      visible.sales.filter(sale => getSyncStatus(sale) === 'rejected').length +
+      visible.unreadableSales.filter(sale => !sale.isDismissed).length
     );
-  });
+  }, [sales, unreadableSales, member]);
 }
 
 function describeBlock(saleCount: number, action: string): string | null {

@@ -25,8 +25,8 @@ interface SaleQueueOptions extends Pick<SaleSyncOptions, 'getMember' | 'onSalesS
   isOnline: () => boolean;
   /** The device's time, corrected by its offset from the server. */
   getTime: () => Date;
-  /** Called when POST /sales confirms or refuses a sale. */
-  onSaleAnswered: () => void;
+  /** Called with the answer of POST /sales. */
+  onSaleAnswered: (outcome: 'confirmed' | 'refused') => void;
 }
 
 export type SaleQueue = ReturnType<typeof createSaleQueue>;
@@ -79,7 +79,7 @@ export function createSaleQueue(options: SaleQueueOptions) {
     postedSaleIds.add(sale.id);
     try {
       await confirmSales([await api.createSale(toOfflineSale(sale))]);
-      options.onSaleAnswered();
+      options.onSaleAnswered('confirmed');
     } catch (error) {
       if (error instanceof ApiError && REFUSAL_STATUSES.includes(error.status)) {
         return error;
@@ -99,7 +99,7 @@ export function createSaleQueue(options: SaleQueueOptions) {
       return false;
     }
     getCatalog(sale.branchId).restoreSale(sale);
-    options.onSaleAnswered();
+    options.onSaleAnswered('refused');
     return true;
   }
 

@@ -25,7 +25,10 @@ export function selectPendingSales(sales: readonly LocalSale[], member: Member |
   return sales.filter(sale => !sale.rejection && canSyncSale(member, sale));
 }
 
-export function selectVisibleSales(state: SaleQueueState, member: Member | undefined) {
+export function selectVisibleSales(
+  state: Pick<SaleQueueState, 'sales' | 'unreadableSales'>,
+  member: Member | undefined,
+) {
   return {
     sales: state.sales.filter(sale => canSyncSale(member, sale)),
     unreadableSales: state.unreadableSales.filter(sale => sale.businessId === member?.businessId),

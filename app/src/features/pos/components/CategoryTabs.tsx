@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {FilterChips, type Option} from '../../../components/ui';
@@ -13,7 +14,11 @@ interface CategoryTabsProps {
 }
 
 /** One row, in which a selected category is followed by its subcategories. */
-export function CategoryTabs({categories, categoryId, onChange}: CategoryTabsProps) {
+export const CategoryTabs = memo(function CategoryTabs({
+  categories,
+  categoryId,
+  onChange,
+}: CategoryTabsProps) {
   function listOptions(parentId: string | null): Option<string>[] {
     return categories
       .filter(category => category.parentId === parentId)
@@ -35,6 +40,6 @@ export function CategoryTabs({categories, categoryId, onChange}: CategoryTabsPro
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({tabs: {paddingHorizontal: SPACING.lg}});

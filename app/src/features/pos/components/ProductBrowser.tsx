@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
-import {memo, useEffect, useMemo, useRef, useState} from 'react';
+import {memo, useCallback, useDeferredValue, useEffect, useMemo, useRef, useState} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {EmptyState} from '../../../components/common/EmptyState';
@@ -16,6 +16,9 @@ import {CategoryTabs} from './CategoryTabs';
 import {ProductTile, TILE_MARGIN} from './ProductTile';
 
 const PAGE_SIZE = 60;
+const DRAW_DISTANCE = 250;
+/** A keystroke replaces every rendered tile, so few are rendered beyond the visible ones. */
+const SEARCH_DRAW_DISTANCE = 50;
 /** Leaves room for the cart beside the tiles. */
 const WINDOW_WIDTH_PER_COLUMN = 300;
 
@@ -31,12 +34,17 @@ export const ProductBrowser = memo(function ProductBrowser({isHidden}: {isHidden
   // A search covers every category.
   const categoryId = !search && categories.some(({id}) => id === chosenId) ? chosenId : '';
 
-  function selectCategory(id: string): void {
-    setChosenId(id);
-    setSearch('');
-  }
+  const selectCategory = useCallback(
+    (id: string) => {
+      setChosenId(id);
+      setSearch('');
+    },
+    [setSearch],
+  );
+  // The scan that starts the next sale shows its total before the tiles mount.
+  const wasHidden = useDeferredValue(isHidden);
 
-  return isHidden ? null : (
+  return isHidden || wasHidden ? null : (
     <>
       {categories.length > 0 && (
         <CategoryTabs categories={categories} categoryId={categoryId} onChange={selectCategory} />
@@ -82,6 +90,7 @@ function ProductTiles({categoryId, search}: {categoryId: string; search: string}
         numColumns={columnCount}
         keyExtractor={getProductKey}
         renderItem={renderProduct}
+        drawDistance={search ? SEARCH_DRAW_DISTANCE : DRAW_DISTANCE}
         ListEmptyComponent={<NoProducts hasSearch={search !== ''} />}
         onEndReached={() => hasMore && setPaging({filterKey, limit: limit * 2})}
         {...refreshProps}
