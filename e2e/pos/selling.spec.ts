@@ -5,6 +5,7 @@ import {
   countTaps,
   getChargeButton,
   getHeadlineAmount,
+  getProductTiles,
   openCart,
   openPos,
   payCart,
@@ -151,4 +152,17 @@ test('discounts, removal and a split payment, with the cart beside the products'
     paidCard: '50.00',
     lines: [{lineDiscount: '8.46'}, {lineDiscount: '1.54'}],
   });
+});
+
+test('the till renders no further tiles while another screen covers it', async ({page, shop}) => {
+  await Promise.all(
+    Array.from({length: 40}, (_, index) => shop.createProduct({name: `Hat ${index}`})),
+  );
+  await shop.openShift();
+  await openPos(page, shop.owner);
+  await getButton(page, 'My shift').click();
+  await getButton(page, 'Cash in').click();
+  await expect(getButton(page, 'Close shift')).toBeHidden();
+  await expect(getProductTiles(page).getByText('Hat 0', {exact: true})).toBeAttached();
+  await expect(getProductTiles(page).getByText('Hat 39')).not.toBeAttached();
 });

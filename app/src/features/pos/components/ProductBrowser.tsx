@@ -16,9 +16,8 @@ import {CategoryTabs} from './CategoryTabs';
 import {ProductTile, TILE_MARGIN} from './ProductTile';
 
 const PAGE_SIZE = 60;
-const DRAW_DISTANCE = 250;
 /** A keystroke replaces every rendered tile, so few are rendered beyond the visible ones. */
-const SEARCH_DRAW_DISTANCE = 50;
+const DRAW_DISTANCE = 100;
 /** Leaves room for the cart beside the tiles. */
 const WINDOW_WIDTH_PER_COLUMN = 300;
 
@@ -90,7 +89,7 @@ function ProductTiles({categoryId, search}: {categoryId: string; search: string}
         numColumns={columnCount}
         keyExtractor={getProductKey}
         renderItem={renderProduct}
-        drawDistance={search ? SEARCH_DRAW_DISTANCE : DRAW_DISTANCE}
+        drawDistance={DRAW_DISTANCE}
         ListEmptyComponent={<NoProducts hasSearch={search !== ''} />}
         onEndReached={() => hasMore && setPaging({filterKey, limit: limit * 2})}
         {...refreshProps}
