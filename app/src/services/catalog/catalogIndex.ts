@@ -49,11 +49,12 @@ export function createCatalogIndex(storedChunks: readonly CatalogChunk[]) {
     return chunk.variants;
   }
 
+  /** Adds nothing to the lookup maps, which a chunk without a match does not need. */
   function getChunkSearch(chunk: IndexedChunk) {
     if (!chunk.search) {
       // U+0000 separates the lines because the API refuses it in any text.
       const text = normalizeSearchText(
-        getChunkVariants(chunk)
+        (chunk.variants ?? decodeChunk(chunk))
           .map(
             ({productName, attrs, sku, barcode}) =>
               `${productName} ${formatAttrs(attrs)} ${sku} ${barcode ?? ''}`,
@@ -120,7 +121,7 @@ export function createCatalogIndex(storedChunks: readonly CatalogChunk[]) {
         continue;
       }
       const chunkSearch = terms.length > 0 ? getChunkSearch(chunk) : undefined;
-      if (!hasAllTerms(chunkSearch?.text)) {
+      if (chunkSearch && !(hasAllTerms(chunkSearch.text) && chunkSearch.lines.some(hasAllTerms))) {
         continue;
       }
       yield* getChunkVariants(chunk).filter(
@@ -133,8 +134,9 @@ export function createCatalogIndex(storedChunks: readonly CatalogChunk[]) {
 
   /** Decodes and indexes one more chunk. Returns false when none is left. */
   function indexNextChunk(): boolean {
-    const [chunk, nextChunk] = chunks.filter(({search}) => !search);
+    const [chunk, nextChunk] = chunks.filter(({variants, search}) => !variants || !search);
     if (chunk) {
+      getChunkVariants(chunk);
       getChunkSearch(chunk);
     }
     return nextChunk !== undefined;
