@@ -2,14 +2,13 @@ import type {Page} from '@playwright/test';
 
 import {signIn} from '../support/accountPage';
 import {clickDialogButton, getButton, openTab} from '../support/locators';
-import {getChargeButton, openPos} from '../support/posPage';
+import {getChargeButton, openPos, PENDING_RECEIPT_TITLE} from '../support/posPage';
 import {createShop} from '../support/shop';
 import {
   disconnectApi,
   expect,
   getQueueLink,
   getReceipt,
-  PENDING_RECEIPT_TITLE,
   reconnectApi,
   sellShirts,
   test,

@@ -8,7 +8,6 @@ import type {Shop} from '../support/shop';
 export {expect};
 
 export const SHIRT_BARCODE = '5012345678900';
-export const PENDING_RECEIPT_TITLE = 'Receipt (number pending)';
 const API_URL_PATTERN = '**/api/**';
 
 /** A cashier's open shift with a float of 100.00, and 10 shirts that cost 55.00 with tax. */

@@ -33,7 +33,7 @@ function createFaultyDevice(user: User, branchId: string) {
   const entries = new Map<string, string>();
   const device = {isOnline: true, hasFaults: false, injectedFaults: new Set<Fault>()};
 
-  function drawFault(fault: Fault): boolean {
+  function sampleFault(fault: Fault): boolean {
     const isInjected = device.hasFaults && random.getInteger(1, 100) <= FAULT_PERCENTAGES[fault];
     if (isInjected) {
       device.injectedFaults.add(fault);
@@ -47,7 +47,7 @@ function createFaultyDevice(user: User, branchId: string) {
 
     /** A killed process never gets past its next request or storage operation. */
     async function suspendIfKilled(fault?: Fault) {
-      isKilled ||= fault !== undefined && drawFault(fault);
+      isKilled ||= fault !== undefined && sampleFault(fault);
       if (isKilled) {
         exit.resolve('killed');
         await new Promise(() => undefined);
@@ -56,18 +56,18 @@ function createFaultyDevice(user: User, branchId: string) {
 
     async function sendRequest(request: () => Promise<unknown>) {
       await suspendIfKilled();
-      if (!device.isOnline || drawFault('droppedRequest')) {
+      if (!device.isOnline || sampleFault('droppedRequest')) {
         throw new NetworkError('request dropped');
       }
-      if (drawFault('errorBeforeCommit')) {
+      if (sampleFault('errorBeforeCommit')) {
         throw createApiError(500, 'internal_error');
       }
       const response = await request();
       await suspendIfKilled('restartAtResponse');
-      if (drawFault('droppedResponse')) {
+      if (sampleFault('droppedResponse')) {
         throw new NetworkError('response dropped');
       }
-      if (drawFault('errorAfterCommit')) {
+      if (sampleFault('errorAfterCommit')) {
         throw createApiError(500, 'internal_error');
       }
       return response;
@@ -81,7 +81,7 @@ function createFaultyDevice(user: User, branchId: string) {
     ) as ApiClient;
     const store = createMemoryStore(entries, async (operation, key) => {
       await suspendIfKilled(operation === 'read' ? undefined : 'restartAtStorageChange');
-      if (operation !== 'read' && drawFault('storageError')) {
+      if (operation !== 'read' && sampleFault('storageError')) {
         throw new Error(`${operation} failed for key ${key}`);
       }
     });
@@ -97,7 +97,7 @@ function createFaultyDevice(user: User, branchId: string) {
     return {saleQueue, catalog: getCatalog(branchId), exit: exit.promise};
   }
 
-  return Object.assign(device, {drawFault, startProcess});
+  return Object.assign(device, {sampleFault, startProcess});
 }
 
 it('neither loses nor doubles any of 1,000 sales under faults', {timeout: 300_000}, async () => {
@@ -156,7 +156,7 @@ it('neither loses nor doubles any of 1,000 sales under faults', {timeout: 300_00
       cardCents += paidCardCents;
       lines.forEach(({product, qty}) => (product.expectedQty -= qty));
     }
-    device.isOnline = device.isOnline !== device.drawFault('connectionChange');
+    device.isOnline = device.isOnline !== device.sampleFault('connectionChange');
     if (random.getInteger(1, 5) === 1) {
       void app.saleQueue.syncSales();
     }

@@ -6,6 +6,7 @@ import {
   getHeadlineAmount,
   openCart,
   payCart,
+  PENDING_RECEIPT_TITLE,
   scanCodes,
 } from '../support/posPage';
 import {
@@ -13,7 +14,6 @@ import {
   expect,
   getQueueLink,
   getReceipt,
-  PENDING_RECEIPT_TITLE,
   reconnectApi,
   sellShirts,
   SHIRT_BARCODE,

@@ -4,6 +4,8 @@ import {openApp} from './fixtures';
 import {getButton} from './locators';
 import type {User} from './shop';
 
+export const PENDING_RECEIPT_TITLE = 'Receipt (number pending)';
+
 export function getProductTiles(page: Page) {
   return page.getByTestId('product-tile');
 }

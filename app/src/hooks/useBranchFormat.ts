@@ -10,7 +10,7 @@ import {
   getLocalDate,
   type Instant,
 } from '../utils/formatDate';
-import {formatAmount, formatCost, formatSignedAmount} from '../utils/formatNumber';
+import {formatAmount, formatCost, formatDeduction, formatSignedAmount} from '../utils/formatNumber';
 import {useBranch} from './useBranch';
 
 /** The formatters, bound to the currency and time zone of branchId, or of the active branch. */
@@ -20,6 +20,7 @@ export function useBranchFormat(branchId?: string) {
     () => ({
       formatAmount: (value: DecimalSource) => formatAmount(value, currency),
       formatSignedAmount: (value: DecimalSource) => formatSignedAmount(value, currency),
+      formatDeduction: (value: DecimalSource) => formatDeduction(value, currency),
       formatCost: (value: DecimalSource) => formatCost(value, currency),
       formatTime: (instant: Instant) => formatTime(instant, timeZone),
       formatDate: (instant: Instant) => formatDate(instant, timeZone),

@@ -2,7 +2,7 @@ import {type Category, LIMITS} from '@plumtill/domain';
 import {useEffect, useMemo} from 'react';
 
 import type {Option} from '../components/ui';
-import {compareNames} from '../services/catalog/catalogChunks';
+import {compareNames} from '../utils/compareNames';
 import {usePagedQuery} from './useApiQuery';
 
 export interface CategoryNode extends Category {

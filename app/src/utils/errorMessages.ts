@@ -57,7 +57,7 @@ export function describeErrorBody<Code extends ErrorCode>(body: {
   return fieldError ?? ERROR_MESSAGES[body.code]?.(body.details) ?? UNEXPECTED_ERROR_MESSAGE;
 }
 
-/** Words any failure for the user. */
+/** The user-facing message for any error. */
 export function describeError(error: unknown): string {
   if (error instanceof ApiError) {
     return describeErrorBody(error.body);

@@ -13,7 +13,7 @@ interface DocumentCardProps {
   title: string;
   status?: Status;
   preview?: LinePreview;
-  /** The foot's left side: when and who. */
+  /** The footer's left side: when and who. */
   caption?: string;
   amount?: string;
   amountColor?: ColorName;

@@ -14,7 +14,7 @@ interface RemovalActionsProps {
   onSuccess: () => void;
 }
 
-/** Archive or restore, and delete, for the foot of an edit form. */
+/** Archive or restore, and delete, for the end of an edit form. */
 export function RemovalActions({
   record: {name, archived},
   archiveMessage,

@@ -19,7 +19,7 @@ interface ScreenProps {
   actions?: (HeaderAction | false | null | undefined)[];
   /** Fixed under the header: search and filters. */
   toolbar?: ReactNode;
-  /** Fixed at the foot: the main action. */
+  /** Fixed at the bottom: the main action. */
   footer?: ReactNode;
   /** False for content that scrolls and pads itself, such as a list. */
   isScrollable?: boolean;

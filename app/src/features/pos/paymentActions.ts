@@ -34,7 +34,7 @@ export function createPaymentActions(
           step: 'payment',
           changes: changes.filter(change => !shownChanges.includes(change)),
         });
-        // Not awaited: a changed price arrives while the customer is still reaching for the money.
+        // Not awaited: the response usually arrives before the cashier confirms the payment.
         void refreshLines(catalog, cart.lines);
       }
     });

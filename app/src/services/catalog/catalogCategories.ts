@@ -1,6 +1,6 @@
 import type {CatalogItem} from '@plumtill/domain';
 
-import {compareNames} from './catalogChunks';
+import {compareNames} from '../../utils/compareNames';
 import type {CatalogCategory} from './catalogTypes';
 
 /** categoryId and the ids of all its descendants. */

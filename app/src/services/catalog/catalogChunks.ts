@@ -1,5 +1,6 @@
 import type {CatalogItem} from '@plumtill/domain';
 
+import {compareNames} from '../../utils/compareNames';
 import type {CatalogVariant} from './catalogTypes';
 
 const MIN_CHUNK_LENGTH = 16_000;
@@ -32,8 +33,6 @@ type ProductRow = [
   attributeNames: string[],
   variants: VariantRow[],
 ];
-
-export const compareNames = new Intl.Collator('en', {numeric: true}).compare;
 
 /** Orders items by productName, then position. Collates once per product, not per variant. */
 export function sortCatalogItems(items: Iterable<CatalogItem>): CatalogItem[] {

@@ -1,10 +1,4 @@
-import {
-  costInputSchema,
-  formatAttrs,
-  formatVariantName,
-  nonNegativeQtyInputSchema,
-  sumQty,
-} from '@plumtill/domain';
+import {costInputSchema, formatAttrs, formatVariantName, sumQty} from '@plumtill/domain';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
@@ -21,6 +15,7 @@ import {VariantGrid} from '../VariantGrid';
 import {applyGrid} from './applyGrid';
 import {GuardedTextField} from './GuardedTextField';
 import {getDefaultUnitCost, type LineStore} from './lineStore';
+import {useGridQuantities} from './useGridQuantities';
 import {ScanHandlerContext} from './useScanGuard';
 
 export interface GridOptions {
@@ -61,26 +56,13 @@ export function QuantityGridSheet({
   const getLevel = useProductStock(warehouseId, productId);
   const commonUnitCost = useCommonUnitCost(store, productId, hasUnitCost);
   const [typedUnitCost, setTypedUnitCost] = useState<string>();
-  const [typedQtys, setTypedQtys] = useState<Partial<Record<string, string>>>({});
-  // Applies to the cells that have no typed quantity of their own.
-  const [commonQty, setCommonQty] = useState('');
+  const {cells, commonQty, isDirty, setCommonQty, setQtyText, incrementQty} = useGridQuantities(
+    store,
+    variants,
+    minQty,
+  );
   const [isSubmitted, setIsSubmitted] = useState(false);
 
-  const getQtyText = (variantId: string, texts = typedQtys) =>
-    texts[variantId] ?? (commonQty || store.findLine(variantId)?.qty) ?? '';
-  const setQtyText = ({variantId}: CatalogVariant, text: string) =>
-    setTypedQtys(texts => ({...texts, [variantId]: text}));
-  const cells = variants.map(variant => {
-    const text = getQtyText(variant.variantId);
-    const {data: qty, error} = nonNegativeQtyInputSchema.optional().safeParse(text || undefined);
-    return {
-      variant,
-      attrs: variant.attrs,
-      text,
-      qty: qty === 0 && minQty > 0 ? undefined : qty,
-      error: error?.issues[0]?.message,
-    };
-  });
   const filledCells = cells.flatMap(({qty}) => (qty === undefined ? [] : {qty}));
   const onlyCell = cells.length === 1 ? cells[0] : undefined;
   const verb = variants.some(({variantId}) => store.findLine(variantId)) ? 'Change to' : 'Add';
@@ -93,12 +75,7 @@ export function QuantityGridSheet({
     if (variant?.productId !== productId) {
       return showToast(`That isn't ${productName}. Finish here, then scan it again.`, 'warning');
     }
-    setTypedQtys(texts => {
-      const {data: qty = 0} = nonNegativeQtyInputSchema.safeParse(
-        getQtyText(variant.variantId, texts),
-      );
-      return {...texts, [variant.variantId]: String(qty + 1)};
-    });
+    incrementQty(variant);
   }
 
   function submit() {
@@ -143,11 +120,7 @@ export function QuantityGridSheet({
   return (
     <FormSheet
       title={productName}
-      form={{
-        isDirty: commonQty !== '' || Object.keys(typedQtys).length > 0,
-        isPending: false,
-        submit,
-      }}
+      form={{isDirty, isPending: false, submit}}
       submitLabel={
         filledCells.length > 0 ? `${verb} ${formatCount(sumQty(filledCells), 'item')}` : 'Done'
       }

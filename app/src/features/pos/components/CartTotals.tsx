@@ -8,19 +8,19 @@ import {SPACING} from '../../../utils/theme';
 import {useCartState} from '../posContext';
 
 export function CartTotals() {
-  const {formatAmount} = useBranchFormat();
+  const {formatAmount, formatDeduction} = useBranchFormat();
   const {lines, subtotal, discount, tax, total, credit} = useCartState(state => state.pricedCart);
   const taxRatePct = useCartState(state => state.cart.taxRatePct);
   return (
     <View style={styles.totals}>
       <ValueRow label={formatCount(sumQty(lines), 'item')} value={formatAmount(subtotal)} />
       {discount.gt(0) && (
-        <ValueRow label="Discount" value={formatAmount(discount.neg())} valueColor="success" />
+        <ValueRow label="Discount" value={formatDeduction(discount)} valueColor="success" />
       )}
       <ValueRow label={`Tax ${formatPercent(taxRatePct)}`} value={formatAmount(tax)} />
       <ValueRow label="Total" value={formatAmount(total)} isTotal />
       {credit.gt(0) && (
-        <ValueRow label="Returned goods" value={formatAmount(credit.neg())} valueColor="success" />
+        <ValueRow label="Returned goods" value={formatDeduction(credit)} valueColor="success" />
       )}
     </View>
   );

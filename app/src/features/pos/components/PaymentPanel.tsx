@@ -8,9 +8,9 @@ import {formatCount} from '../../../utils/formatNumber';
 import {omitFalsy} from '../../../utils/omitFalsy';
 import {SIZES, SPACING} from '../../../utils/theme';
 import {useCartState, usePos} from '../posContext';
-import {describeCashAndCard} from '../wording';
 import {ChangeNotice} from './ChangeNotice';
 import {HeadlineAmount} from './HeadlineAmount';
+import {PaybackAmount} from './PaybackAmount';
 import {StepPanel} from './StepPanel';
 import {type TenderMode, TenderSheet} from './TenderSheet';
 
@@ -52,9 +52,8 @@ function PaymentMethods() {
 
 function AmountDue() {
   const {formatAmount} = useBranchFormat();
-  const {lines, discount, tax, credit, amountDue, payback, paybackCash, paybackCard} = useCartState(
-    state => state.pricedCart,
-  );
+  const pricedCart = useCartState(state => state.pricedCart);
+  const {lines, discount, tax, credit, amountDue, payback} = pricedCart;
   const summary = omitFalsy([
     formatCount(sumQty(lines), 'item'),
     discount.gt(0) && `${formatAmount(discount)} off`,
@@ -64,12 +63,7 @@ function AmountDue() {
   return (
     <View style={styles.amountDue}>
       {payback.gt(0) ? (
-        <HeadlineAmount
-          label="To pay back"
-          amount={formatAmount(payback)}
-          caption={describeCashAndCard(paybackCash, paybackCard, formatAmount)}
-          color="danger"
-        />
+        <PaybackAmount label="To pay back" settlement={pricedCart} />
       ) : (
         <HeadlineAmount
           label="To pay"

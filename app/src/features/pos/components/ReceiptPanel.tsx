@@ -11,6 +11,7 @@ import {omitFalsy} from '../../../utils/omitFalsy';
 import {usePos} from '../posContext';
 import {describeCashAndCard, describeExchange} from '../wording';
 import {HeadlineAmount} from './HeadlineAmount';
+import {PaybackAmount} from './PaybackAmount';
 import {StepPanel} from './StepPanel';
 
 function getSaleStatus(sale: LocalSale): Status {
@@ -33,10 +34,10 @@ export function ReceiptPanel({completedSale: {saleId, credits}}: {completedSale:
 }
 
 function SaleResult({sale, credits}: {sale: LocalSale; credits: CompletedSale['credits']}) {
-  const {formatAmount} = useBranchFormat();
+  const {formatAmount, formatDeduction} = useBranchFormat();
   const receiptSale = toReceiptSale(sale);
-  const {credit, appliedCash, appliedCard, amountDue, payback, paybackCash, paybackCard} =
-    settleCredits(receiptSale.total, credits);
+  const settlement = settleCredits(receiptSale.total, credits);
+  const {credit, appliedCash, appliedCard, amountDue, payback} = settlement;
   // The customer's receipt shows the money that changed hands, without the credit.
   const paidCash = toDecimal(sale.paidCash).minus(appliedCash).toFixed();
   const paidCard = toDecimal(sale.paidCard).minus(appliedCard).toFixed();
@@ -46,7 +47,7 @@ function SaleResult({sale, credits}: {sale: LocalSale; credits: CompletedSale['c
   const exchangeSection = credits.length > 0 && {
     title: describeExchange(credits),
     rows: [
-      {label: 'Returned goods', value: formatAmount(credit.neg())},
+      {label: 'Returned goods', value: formatDeduction(credit)},
       payback.gt(0)
         ? {label: 'Paid back', value: formatAmount(payback), isTotal: true}
         : {label: 'Difference paid', value: formatAmount(amountDue), isTotal: true},
@@ -62,12 +63,7 @@ function SaleResult({sale, credits}: {sale: LocalSale; credits: CompletedSale['c
       <Card>
         <StatusChip {...getSaleStatus(sale)} style={styles.status} />
         {payback.gt(0) ? (
-          <HeadlineAmount
-            label="Pay back"
-            amount={formatAmount(payback)}
-            caption={describeCashAndCard(paybackCash, paybackCard, formatAmount)}
-            color="danger"
-          />
+          <PaybackAmount label="Pay back" settlement={settlement} />
         ) : (
           <HeadlineAmount
             label="Change due"

@@ -1,0 +1,1 @@
+export const compareNames = new Intl.Collator('en', {numeric: true}).compare;
