@@ -2,8 +2,8 @@ import type {Page} from '@playwright/test';
 import axe from 'axe-core';
 
 import {test as baseTest, expect, openApp} from '../support/fixtures';
-import {createPopulatedShop, fillPath, findRecordIds} from './screenData';
-import {SCREEN_TABLE} from './screenTable';
+import {createPopulatedShop, findRecordIds} from './screenData';
+import {fillPath, SCREEN_TABLE} from './screenTable';
 
 const BLOCKING_IMPACTS = ['serious', 'critical'];
 

@@ -87,7 +87,3 @@ export async function findRecordIds({api}: User, branchId: string) {
     orderId: (await getFirstItem(api.listOnlineOrders({}))).id,
   };
 }
-
-export function fillPath(path: string, recordIds: Record<string, string>) {
-  return path.replace(/:(\w+)/g, (_match, idName) => recordIds[idName]);
-}

@@ -138,3 +138,7 @@ export const SCREEN_TABLE: Record<RouteName, ScreenRow> = {
   Members: {path: '/users', expectedText: 'Cashier'},
   MemberForm: {path: '/users/form', expectedText: 'Give discounts'},
 };
+
+export function fillPath(path: string, recordIds: Record<string, string | undefined>) {
+  return path.replace(/:(\w+)/g, (match, idName: string) => recordIds[idName] ?? match);
+}
