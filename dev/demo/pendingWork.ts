@@ -1,6 +1,7 @@
 import type {ApiClient} from '@plumtill/app/src/services/api/apiClient';
-import type {InboundOrderInput, Warehouse} from '@plumtill/domain';
+import type {Warehouse} from '@plumtill/domain';
 
+import {sendStoreOrder} from './onlineStore';
 import type {Random} from './random';
 
 const CUSTOMER_NAMES = ['Amara Okafor', 'Jonas Weber', 'Priya Shah', 'Lucy Brennan'];
@@ -46,21 +47,13 @@ export async function createDemoOrders(
       lines.push({sku: 'SILK-SCARF', qty: 1, unitPrice: '35.00'});
     }
     const id = crypto.randomUUID();
-    const order: InboundOrderInput = {
+    await sendStoreOrder(apiUrl, key, {
       id,
       externalId: `WEB-${1041 + index}`,
       customerName,
       branchId: warehouse.branchId,
       lines,
-    };
-    const response = await fetch(`${apiUrl}/online-orders/inbound`, {
-      method: 'POST',
-      headers: {'Content-Type': 'application/json', 'X-Store-Key': key},
-      body: JSON.stringify(order),
     });
-    if (!response.ok) {
-      throw new Error(`POST /online-orders/inbound answered ${await response.text()}`);
-    }
     if (index <= 1) {
       await owner.acceptOnlineOrder(id);
     }

@@ -8,12 +8,11 @@ import {useMember} from '../store/sessionStore';
 
 type ListMethod = Extract<keyof ApiClient, `list${string}`>;
 type ReadMethod = ListMethod | Extract<keyof ApiClient, `get${string}`>;
-type ReadResult<Method extends ReadMethod> = Awaited<ReturnType<ApiClient[Method]>>;
+export type ReadResult<Method extends ReadMethod> = Awaited<ReturnType<ApiClient[Method]>>;
 
 interface ReadOptions {
   enabled?: boolean;
   refetchInterval?: number;
-  staleTime?: number;
 }
 
 function hasSearchText(args: unknown[]): boolean {
@@ -59,6 +58,10 @@ export function usePagedQuery<Method extends ListMethod>(
     getNextPageParam: page => (page as Page<unknown>).nextCursor,
     placeholderData: hasSearchText(args) ? keepPreviousData : undefined,
   });
+}
+
+export function hasItems({data}: {data?: {pages: Page<unknown>[]}}): boolean {
+  return Boolean(data?.pages[0]?.items.length);
 }
 
 /** Updates useApiQuery's cached data, so the next screen shows a write before any refetch. */

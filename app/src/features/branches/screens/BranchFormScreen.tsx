@@ -1,16 +1,11 @@
-import {QueryScreen} from '../../../components/common/QueryScreen';
-import {useApiQuery} from '../../../hooks/useApiQuery';
+import {RecordFormScreen} from '../../../components/common/RecordFormScreen';
 import type {ScreenProps} from '../../../navigation/screenDefinition';
 import {BranchForm} from '../components/BranchForm';
 
 export function BranchFormScreen({route}: ScreenProps<'BranchForm'>) {
-  const branchId = route.params?.branchId ?? '';
-  const query = useApiQuery('getBranch', [branchId], {enabled: Boolean(branchId)});
-  return branchId ? (
-    <QueryScreen title="Edit branch" query={query}>
+  return (
+    <RecordFormScreen title="Edit branch" method="getBranch" recordId={route.params?.branchId}>
       {branch => <BranchForm branch={branch} />}
-    </QueryScreen>
-  ) : (
-    <BranchForm />
+    </RecordFormScreen>
   );
 }

@@ -3,13 +3,13 @@ import {PagedList} from '../../../components/common/PagedList';
 import {ARCHIVED_STATUS} from '../../../components/common/RemovalActions';
 import {Screen} from '../../../components/common/Screen';
 import {Button, ListCard, ListRow} from '../../../components/ui';
-import {usePagedQuery} from '../../../hooks/useApiQuery';
+import {hasItems, usePagedQuery} from '../../../hooks/useApiQuery';
 import type {ScreenProps} from '../../../navigation/screenDefinition';
 import {describeBranch} from '../describeBranch';
 
 export function BranchListScreen({navigation}: ScreenProps<'Branches'>) {
   const query = usePagedQuery('listBranches', [{includeArchived: true}]);
-  const hasBranches = Boolean(query.data?.pages[0]?.items.length);
+  const hasBranches = hasItems(query);
   return (
     <Screen
       title="Branches"

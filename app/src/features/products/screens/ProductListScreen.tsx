@@ -4,7 +4,7 @@ import {EmptyState} from '../../../components/common/EmptyState';
 import {PagedList} from '../../../components/common/PagedList';
 import {Screen} from '../../../components/common/Screen';
 import {Button, SearchField} from '../../../components/ui';
-import {usePagedQuery} from '../../../hooks/useApiQuery';
+import {hasItems, usePagedQuery} from '../../../hooks/useApiQuery';
 import {useCategoryTree} from '../../../hooks/useCategoryTree';
 import {useSearch} from '../../../hooks/useSearch';
 import type {ScreenProps} from '../../../navigation/screenDefinition';
@@ -28,7 +28,7 @@ export function ProductListScreen({navigation}: ScreenProps<'Products'>) {
   const categoryId = filter && !archived ? filter : undefined;
   const query = usePagedQuery('listProducts', [{search, categoryId, archived}]);
   const isFiltered = Boolean(search ?? filter);
-  const hasProducts = Boolean(query.data?.pages[0]?.items.length);
+  const hasProducts = hasItems(query);
   const addAction = {label: 'Add a product', onPress: () => navigation.navigate('ProductForm')};
 
   return (

@@ -5,7 +5,7 @@ import {EmptyState} from '../../../components/common/EmptyState';
 import {PagedList} from '../../../components/common/PagedList';
 import {Screen} from '../../../components/common/Screen';
 import {Button, FilterChips, Section} from '../../../components/ui';
-import {useApiQuery, usePagedQuery} from '../../../hooks/useApiQuery';
+import {hasItems, useApiQuery, usePagedQuery} from '../../../hooks/useApiQuery';
 import {type ScreenProps, useCanOpen} from '../../../navigation/screenDefinition';
 import {useOpenShift} from '../../../services/openShift/hooks';
 import {useActiveBranch, useMember} from '../../../store/sessionStore';
@@ -32,8 +32,7 @@ export function ShiftListScreen({navigation}: ScreenProps<'Shifts'>) {
     .filter(member => member.inviteStatus === 'accepted' && canAccessBranch(member, branch.id))
     .map(({id, displayName}) => ({value: id, label: displayName}));
   const canOpenShift = canOpen('ShiftOpen') && ownShift.status === 'ready' && !ownShift.shift;
-  const hasAnyShift =
-    openShifts.length > 0 || memberId !== '' || Boolean(historyQuery.data?.pages[0]?.items.length);
+  const hasAnyShift = openShifts.length > 0 || memberId !== '' || hasItems(historyQuery);
 
   const header = (
     <>

@@ -5,7 +5,7 @@ import {EmptyState} from '../../../components/common/EmptyState';
 import {PagedList} from '../../../components/common/PagedList';
 import {Screen} from '../../../components/common/Screen';
 import {Button, Chip, ChipRow, ListCard, ListRow, SearchField} from '../../../components/ui';
-import {usePagedQuery} from '../../../hooks/useApiQuery';
+import {hasItems, usePagedQuery} from '../../../hooks/useApiQuery';
 import {useSearch} from '../../../hooks/useSearch';
 import {useWarehouses} from '../../../hooks/useWarehouses';
 import {type ScreenProps, useCanOpen} from '../../../navigation/screenDefinition';
@@ -111,9 +111,7 @@ export function StockListScreen({navigation, route}: ScreenProps<'Stock'>) {
       }
       footer={
         canCount &&
-        query.data?.pages[0]?.items[0] && (
-          <Button label="Count stock" icon="fact-check" onPress={openCount} />
-        )
+        hasItems(query) && <Button label="Count stock" icon="fact-check" onPress={openCount} />
       }>
       <PagedList
         query={query}

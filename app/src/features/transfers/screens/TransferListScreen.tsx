@@ -6,7 +6,7 @@ import {EmptyState} from '../../../components/common/EmptyState';
 import {PagedList} from '../../../components/common/PagedList';
 import {Screen} from '../../../components/common/Screen';
 import {Button, FilterChips, type Option} from '../../../components/ui';
-import {usePagedQuery} from '../../../hooks/useApiQuery';
+import {hasItems, usePagedQuery} from '../../../hooks/useApiQuery';
 import {useBranchFormat} from '../../../hooks/useBranchFormat';
 import type {ScreenProps} from '../../../navigation/screenDefinition';
 import {useActiveBranch} from '../../../store/sessionStore';
@@ -34,7 +34,7 @@ export function TransferListScreen({navigation}: ScreenProps<'Transfers'>) {
       toolbar={
         <FilterChips label="Status" options={STATUS_FILTERS} value={filter} onChange={setFilter} />
       }
-      footer={query.data?.pages[0]?.items[0] && <Button icon="add" {...addAction} />}>
+      footer={hasItems(query) && <Button icon="add" {...addAction} />}>
       <PagedList
         key={filter}
         query={query}

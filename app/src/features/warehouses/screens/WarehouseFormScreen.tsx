@@ -1,16 +1,14 @@
-import {QueryScreen} from '../../../components/common/QueryScreen';
-import {useApiQuery} from '../../../hooks/useApiQuery';
+import {RecordFormScreen} from '../../../components/common/RecordFormScreen';
 import type {ScreenProps} from '../../../navigation/screenDefinition';
 import {WarehouseForm} from '../components/WarehouseForm';
 
 export function WarehouseFormScreen({route}: ScreenProps<'WarehouseForm'>) {
-  const warehouseId = route.params?.warehouseId ?? '';
-  const query = useApiQuery('getWarehouse', [warehouseId], {enabled: Boolean(warehouseId)});
-  return warehouseId ? (
-    <QueryScreen title="Edit warehouse" query={query}>
+  return (
+    <RecordFormScreen
+      title="Edit warehouse"
+      method="getWarehouse"
+      recordId={route.params?.warehouseId}>
       {warehouse => <WarehouseForm warehouse={warehouse} />}
-    </QueryScreen>
-  ) : (
-    <WarehouseForm />
+    </RecordFormScreen>
   );
 }

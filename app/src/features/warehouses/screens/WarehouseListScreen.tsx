@@ -5,7 +5,7 @@ import {PagedList} from '../../../components/common/PagedList';
 import {ARCHIVED_STATUS} from '../../../components/common/RemovalActions';
 import {Screen} from '../../../components/common/Screen';
 import {Button, ListCard, ListRow, type Status} from '../../../components/ui';
-import {usePagedQuery} from '../../../hooks/useApiQuery';
+import {hasItems, usePagedQuery} from '../../../hooks/useApiQuery';
 import type {ScreenProps} from '../../../navigation/screenDefinition';
 
 function getWarehouseStatus({archived, isDefaultSales}: Warehouse): Status | undefined {
@@ -17,7 +17,7 @@ function getWarehouseStatus({archived, isDefaultSales}: Warehouse): Status | und
 
 export function WarehouseListScreen({navigation}: ScreenProps<'Warehouses'>) {
   const query = usePagedQuery('listWarehouses', [{includeArchived: true}]);
-  const hasWarehouses = Boolean(query.data?.pages[0]?.items.length);
+  const hasWarehouses = hasItems(query);
   const addAction = {label: 'Add a warehouse', onPress: () => navigation.navigate('WarehouseForm')};
   return (
     <Screen
