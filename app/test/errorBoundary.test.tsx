@@ -4,8 +4,8 @@ import {screen, waitFor} from '@testing-library/react-native';
 import {QUERY_STORAGE_PREFIX} from '../src/services/queryClient';
 import {createFakeApi} from './fakeApi';
 import storedEntries from './fixtures/deviceStorage-1.0.0.json';
-import {pressControls} from './pos/posScreen';
-import {pressButton, renderApp, stopApp} from './support/renderApp';
+import {renderApp, stopApp} from './support/renderApp';
+import {pressButton, pressControls} from './support/userActions';
 
 const FALLBACK_TITLE = "Couldn't show this screen";
 

@@ -1,8 +1,8 @@
 import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {PixelRatio, StyleSheet, View} from 'react-native';
 
 import type {ColorName} from '../../utils/theme';
-import {Text} from './Text';
+import {MAX_FONT_SCALE, Text} from './Text';
 
 /** The width of a bold tabular digit, per unit of font size. */
 const DIGIT_WIDTH_RATIO = 0.62;
@@ -17,7 +17,11 @@ interface FittedFigureProps {
 /** Shrinks to its parent's width, because an amount must neither wrap nor be truncated. */
 export function FittedFigure({value, maxFontSize = 24, ...textProps}: FittedFigureProps) {
   const [width, setWidth] = useState(0);
-  const fontSize = Math.min(maxFontSize, (width || Infinity) / (value.length * DIGIT_WIDTH_RATIO));
+  const scaledFontSize = maxFontSize * Math.min(PixelRatio.getFontScale(), MAX_FONT_SCALE);
+  const fontSize = Math.min(
+    scaledFontSize,
+    (width || Infinity) / (value.length * DIGIT_WIDTH_RATIO),
+  );
   return (
     <View onLayout={event => setWidth(event.nativeEvent.layout.width)} style={styles.container}>
       <Text
@@ -25,7 +29,7 @@ export function FittedFigure({value, maxFontSize = 24, ...textProps}: FittedFigu
         isTabular
         allowFontScaling={false}
         {...textProps}
-        style={{fontSize, lineHeight: maxFontSize * 1.25}}>
+        style={{fontSize, lineHeight: scaledFontSize * 1.25}}>
         {value}
       </Text>
     </View>

@@ -38,7 +38,7 @@ export function IconButton({
       style={[styles.button, props.disabled && styles.disabled, style]}>
       <Icon name={icon} size={iconSize} color={color} />
       {Boolean(caption) && (
-        <Text variant="caption" weight="semiBold" color={color} maxFontSizeMultiplier={1.15}>
+        <Text variant="caption" weight="semiBold" color={color} allowFontScaling={false}>
           {caption}
         </Text>
       )}
