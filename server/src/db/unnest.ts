@@ -32,7 +32,7 @@ export function unnestRows<Row, Key extends keyof Row & string>(
 ): UnnestedRows<Key> {
   const keys = Object.keys(columnTypes) as Key[];
   const columns = {} as Record<Key, SQL>;
-  const arrays = keys.map(key => {
+  const unnestCalls = keys.map(key => {
     const column = columnTypes[key];
     const type = column.getSQLType();
     // unnest flattens nested arrays, so an array value travels as its text form.
@@ -41,11 +41,12 @@ export function unnestRows<Row, Key extends keyof Row & string>(
     const parameter = sql.param(rows, {
       mapToDriverValue: values => (values as Row[]).map(row => encodeValue(column, row[key])),
     });
-    return sql`${parameter}::${sql.raw(isArray ? 'text' : type)}[]`;
+    return sql`unnest(${parameter}::${sql.raw(isArray ? 'text' : type)}[])`;
   });
-  const unnestCall = sql`unnest(${sql.join(arrays, sql`, `)})`;
+  // In a select list the calls advance together; in FROM, each would first store all its rows.
+  const select = sql`select ${sql.join(unnestCalls, sql`, `)}`;
   return {
-    source: sql`${unnestCall} as ${sql.identifier(alias)} (${joinColumnNames(keys)})`,
+    source: sql`(${select}) as ${sql.identifier(alias)} (${joinColumnNames(keys)})`,
     columns,
   };
 }

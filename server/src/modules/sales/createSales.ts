@@ -26,11 +26,12 @@ import {
 import {saleLines, sales} from './tables';
 
 type NewSaleRow = typeof sales.$inferInsert;
+type NewLineRow = typeof saleLines.$inferInsert;
 
 // One statement advances the counter and uses it, so its lock is not held for a round trip.
 // input.number is relative to the branch's new lastSaleNumber.
 const insertNumberedSales = prepareSql<
-  {counters: (typeof branchCounters.$inferInsert)[]; sales: NewSaleRow[]},
+  {counters: (typeof branchCounters.$inferInsert)[]; sales: NewSaleRow[]; lines: NewLineRow[]},
   {id: string; number: number}
 >(params => {
   const number = sql`input.number +
@@ -39,24 +40,22 @@ const insertNumberedSales = prepareSql<
     with counters as (
       ${buildIncrement(branchCounters, ['branchId'], params.counters)}
       returning branch_id, last_sale_number
-    )
+    ), lines as (${buildInsert(saleLines, params.lines)})
     ${buildInsert(sales, params.sales, {number})} returning id, number`;
 });
-
-const insertLines = prepareSql<{lines: (typeof saleLines.$inferInsert)[]}>(params =>
-  buildInsert(saleLines, params.lines),
-);
 
 /** Numbers the rows of each branch in their given order, and returns the numbers by id. */
 async function insertSales(
   tx: Transaction,
   rows: Omit<NewSaleRow, 'number'>[],
+  lines: NewLineRow[],
 ): Promise<Map<string, number>> {
   const numberedSales = await insertNumberedSales(tx, {
     counters: rows.map(({businessId, branchId}) => ({businessId, branchId, lastSaleNumber: 1})),
     sales: [...groupBy(rows, row => row.branchId).values()].flatMap(branchRows =>
       branchRows.map((row, index) => ({...row, number: index + 1 - branchRows.length})),
     ),
+    lines,
   });
   return new Map(numberedSales.map(sale => [sale.id, sale.number]));
 }
@@ -130,6 +129,7 @@ export async function createSales(
     lines: buildLineRows(context, draft),
   }));
   const rows = newSales.map(sale => sale.row);
+  const lineRows = newSales.flatMap(sale => sale.lines);
   const shiftIncrements = newSales.flatMap(buildShiftIncrements);
   const moves = newSales.flatMap(buildStockMoves);
   const rollups = newSales.map(buildRollupIncrements);
@@ -143,8 +143,7 @@ export async function createSales(
       totals: rollups.flatMap(rollup => rollup.totals),
       variantTotals: rollups.flatMap(rollup => rollup.variantTotals),
     }),
-    insertSales(tx, rows),
-    insertLines(tx, {lines: newSales.flatMap(sale => sale.lines)}),
+    insertSales(tx, rows, lineRows),
     appendLedgerEntries(tx, context, entries),
   ]);
 
