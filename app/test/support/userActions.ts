@@ -3,7 +3,7 @@ import {act, fireEvent, screen, waitFor, within} from '@testing-library/react-na
 /** Waits until the button is present and enabled. */
 export async function pressButton(name: string | RegExp) {
   const button = await screen.findByRole('button', {name, disabled: false});
-  await act(async () => fireEvent.press(button));
+  await act(async () => void fireEvent.press(button));
 }
 
 /** Finds each control by its text or its label, which is far quicker than by role. */
