@@ -25,7 +25,7 @@ export function SalesScreen({navigation, route}: ScreenProps<'Sales'>) {
         <ListRow
           icon="cloud-upload"
           tone="info"
-          title={`${formatCount(queuedSaleCount, 'sale')} not synced yet`}
+          title={`${formatCount(queuedSaleCount, 'sale')} waiting to sync`}
           onPress={() => navigation.navigate('QueuedSales')}
         />
       )}
