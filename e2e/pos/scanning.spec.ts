@@ -1,10 +1,11 @@
 import {expect, test} from '../support/fixtures';
-import {getButton} from '../support/locators';
+import {clickDialogButton, getButton} from '../support/locators';
 import {
   addProduct,
   getChargeButton,
   getHeadlineAmount,
   getProductTiles,
+  openCart,
   openPos,
   payCart,
   pressKeypad,
@@ -73,4 +74,19 @@ test('a scan reaches the cart whatever was tapped last', async ({page, shop}) =>
     await expect(page.getByLabel('Cash given: 300', {exact: true})).toBeVisible();
     expect((await shop.owner.api.listSales({})).items).toEqual([]);
   });
+});
+
+test("a scan's Enter key does not answer a confirmation", async ({page, shop}) => {
+  await shop.createProduct(SHIRT);
+  await shop.openShift();
+  await openPos(page, shop.owner);
+  await scanCodes(page, SHIRT.barcode);
+  await openCart(page);
+  await getButton(page, 'Empty').click();
+  await expect(page.getByRole('dialog').locator(':focus')).toBeVisible();
+
+  await page.keyboard.type(`${SHIRT.barcode}\n`);
+
+  await clickDialogButton(page, 'Cancel');
+  await expect(getChargeButton(page)).toHaveText('Charge £55.00');
 });
