@@ -114,4 +114,11 @@ test('returns the stock of a cancelled transfer, which its sender cannot receive
 
   await expect(page.getByText('Cancelled', {exact: true})).toBeVisible();
   expect(await shop.getStockQty(id)).toBe(12);
+
+  const draft = await manager.api.createTransfer({...transfer, id: undefined});
+  await page.goto(`/transfers/${draft.id}`);
+  await getButton(page, 'Cancel transfer').click();
+  await clickDialogButton(page, 'Cancel it');
+  await expect(page.getByText('Cancelled', {exact: true})).toBeVisible();
+  expect(await shop.getStockQty(id)).toBe(12);
 });

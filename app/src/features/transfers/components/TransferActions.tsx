@@ -11,6 +11,7 @@ export function TransferActions({transfer}: {transfer: Transfer}) {
   const api = useApi();
   const navigation = useNavigation();
   const member = useMember();
+  const isDraft = transfer.status === 'draft';
   const sending = useApiAction({
     request: () => api.sendTransfer(transfer.id),
     successMessage: 'Transfer sent',
@@ -28,7 +29,9 @@ export function TransferActions({transfer}: {transfer: Transfer}) {
     request: () => api.cancelTransfer(transfer.id),
     confirmation: {
       title: 'Cancel this transfer?',
-      message: `The goods will go back into ${transfer.fromWarehouseName} at ${transfer.fromBranchName}.`,
+      message: isDraft
+        ? 'No stock has moved yet.'
+        : `The goods will go back into ${transfer.fromWarehouseName} at ${transfer.fromBranchName}.`,
       confirmLabel: 'Cancel it',
       cancelLabel: 'Keep it',
       isDestructive: true,
@@ -36,31 +39,37 @@ export function TransferActions({transfer}: {transfer: Transfer}) {
     successMessage: 'Transfer cancelled',
   });
 
-  return transfer.status === 'draft' ? (
-    <Columns>
-      <Button
-        label="Edit"
-        icon="edit"
-        variant="outlined"
-        onPress={() => navigation.navigate('TransferForm', {transferId: transfer.id})}
-      />
-      <Button
-        label="Send"
-        icon="local-shipping"
-        isLoading={sending.isPending}
-        onPress={sending.run}
-      />
-    </Columns>
+  const cancelButton = canAccessBranch(member, transfer.fromBranchId) && (
+    <Button
+      label="Cancel transfer"
+      variant={isDraft ? 'text' : 'danger'}
+      isLoading={cancellation.isPending}
+      onPress={cancellation.run}
+    />
+  );
+
+  return isDraft ? (
+    <>
+      {' '}
+      <Columns>
+        <Button
+          label="Edit"
+          icon="edit"
+          variant="outlined"
+          onPress={() => navigation.navigate('TransferForm', {transferId: transfer.id})}
+        />
+        <Button
+          label="Send"
+          icon="local-shipping"
+          isLoading={sending.isPending}
+          onPress={sending.run}
+        />
+      </Columns>
+      {cancelButton}
+    </>
   ) : (
     <Columns>
-      {canAccessBranch(member, transfer.fromBranchId) && (
-        <Button
-          label="Cancel transfer"
-          variant="danger"
-          isLoading={cancellation.isPending}
-          onPress={cancellation.run}
-        />
-      )}
+      {cancelButton}
       {canAccessBranch(member, transfer.toBranchId) && (
         <Button
           label="Receive"
