@@ -38,6 +38,7 @@ test('an exchange moves only the difference through the drawer and the card tota
   await test.step('dearer goods: the customer pays 50.60 in cash', async () => {
     await startExchange(page, 1);
     await expect(page.getByText('Exchange for sale #1: £92.40 credit')).toBeVisible();
+    await page.waitForURL('/sell');
     await page.reload();
     await addProduct(page, 'Wrap dress', 'M, Blue');
     await expect(getChargeButton(page)).toHaveText('Pay back £4.40');
