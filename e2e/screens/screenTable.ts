@@ -15,7 +15,7 @@ interface ScreenStep extends ScreenState {
   performActions: (page: Page) => Promise<unknown>;
 }
 
-export interface ScreenRow extends ScreenState {
+interface ScreenRow extends ScreenState {
   /** Each ":name" is replaced by the id of that name from findRecordIds. */
   path: string;
   isSignedOut?: boolean;

@@ -32,7 +32,7 @@ export function createPublicApi(backend: Backend) {
 }
 
 /** Returns the owner of a new, empty business. */
-export async function signUpOwner(backend: Backend) {
+async function signUpOwner(backend: Backend) {
   const input = {
     email: generateEmail(),
     password: PASSWORD,
