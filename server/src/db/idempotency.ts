@@ -18,13 +18,15 @@ export interface Creation<Entity> {
   isCreated: boolean;
 }
 
-interface CreationSteps<Entity> {
+interface CreationSteps<Entity, Locks> {
   /** The client's id; generated when absent. */
   id: string | undefined;
   entityName: string;
   /** What a repeat must equal: the parsed body, and any id from the path. */
   content: unknown;
-  create: (tx: Transaction, id: string) => Promise<Entity>;
+  /** For a hot path: shares a round trip with the claim of id. A repeat ignores its outcome. */
+  lock?: (tx: Transaction) => Promise<Locks>;
+  create: (tx: Transaction, id: string, locks: Locks) => Promise<Entity>;
   /** Reads the original for a repeat, with the access checks of a GET. */
   load: (tx: Transaction, id: string) => Promise<Entity>;
 }
@@ -85,16 +87,19 @@ export function createIdConflictError(id: string) {
 }
 
 /** Runs a creation in one transaction, at most once per id. */
-export function createIdempotently<Entity>(
+export function createIdempotently<Entity, Locks = undefined>(
   context: MemberContext | StoreContext,
-  {id = randomUUID(), entityName, content, create, load}: CreationSteps<Entity>,
+  {id = randomUUID(), entityName, content, lock, create, load}: CreationSteps<Entity, Locks>,
 ): Promise<Creation<Entity>> {
   const {businessId} = 'member' in context ? context.member : context;
   const key = buildIdempotencyKey(businessId, entityName, id, content);
   return runTransaction(context.db, async tx => {
-    const storedHash = (await claimIds(tx, [key])).get(id);
+    const claim = claimIds(tx, [key]);
+    const locks = lock?.(tx);
+    await Promise.allSettled([claim, locks]);
+    const storedHash = (await claim).get(id);
     if (storedHash === undefined) {
-      return {entity: await create(tx, id), isCreated: true};
+      return {entity: await create(tx, id, (await locks) as Locks), isCreated: true};
     }
     if (storedHash !== key.requestHash) {
       throw createIdConflictError(id);

@@ -2,7 +2,7 @@ import type {createSaleSchema, Sale} from '@plumtill/domain';
 import type {z} from 'zod';
 
 import {assertPermission} from '../../access';
-import type {MemberContext} from '../../context';
+import type {AuthenticatedMember, MemberContext} from '../../context';
 import type {Transaction} from '../../db/database';
 import {createIdempotently, type Creation} from '../../db/idempotency';
 import {assertBusinessRow} from '../../db/tenancy';
@@ -15,7 +15,7 @@ import {
   type LockedVariants,
   lockSoldVariants,
 } from '../stock/lockVariants';
-import {assertStockAvailable, lockStockLevels} from '../stock/stockWriter';
+import {assertStockAvailable, lockSalesStockLevels} from '../stock/stockWriter';
 import {createSales} from './createSales';
 import {findPriceMismatch} from './findPriceMismatch';
 import {getSale} from './getSale';
@@ -54,21 +54,27 @@ function priceLines(
   return lines;
 }
 
+async function lockSaleRows(tx: Transaction, member: AuthenticatedMember, input: SaleInput) {
+  if (hasDiscount(input.lines)) {
+    assertPermission(member, 'discount');
+  }
+  const variantIds = input.lines.map(line => line.variantId);
+  const [shift, variants, getLevel] = await Promise.all([
+    lockOwnOpenShift(tx, member, input.branchId),
+    lockSoldVariants(tx, member, variantIds),
+    lockSalesStockLevels(tx, member, input.branchId, variantIds),
+  ]);
+  return {shift, variants, getLevel};
+}
+
 async function insertPosSale(
   tx: Transaction,
   context: MemberContext,
   id: string,
   input: SaleInput,
+  {shift, variants, getLevel}: Awaited<ReturnType<typeof lockSaleRows>>,
 ): Promise<Sale> {
   const {member, now} = context;
-  if (hasDiscount(input.lines)) {
-    assertPermission(member, 'discount');
-  }
-  const variantIds = input.lines.map(line => line.variantId);
-  const [shift, variants] = await Promise.all([
-    lockOwnOpenShift(tx, member, input.branchId),
-    lockSoldVariants(tx, member, variantIds),
-  ]);
   if (input.shiftId && input.shiftId !== shift.id) {
     await assertBusinessRow(tx, member, shifts, 'shift', input.shiftId, 'shiftId');
     throw createShiftNotOpenError(input.shiftId);
@@ -91,8 +97,7 @@ async function insertPosSale(
     lines,
   };
 
-  const stockLines = listStockLines(draft);
-  assertStockAvailable(await lockStockLevels(tx, member, stockLines), variants, stockLines);
+  assertStockAvailable(getLevel, variants, listStockLines(draft));
   const [sale] = await createSales(tx, context, [draft]);
   return requireValue(sale, 'created sale');
 }
@@ -103,6 +108,7 @@ export function createPosSale(context: MemberContext, input: SaleInput): Promise
     entityName: SALE_ENTITY_NAME,
     content: getSaleContent(input),
     load: (tx, id) => getSale(tx, context.member, id),
-    create: (tx, id) => insertPosSale(tx, context, id, input),
+    lock: tx => lockSaleRows(tx, context.member, input),
+    create: (tx, id, lockedRows) => insertPosSale(tx, context, id, input, lockedRows),
   });
 }

@@ -1,10 +1,12 @@
 import {and, eq, sql} from 'drizzle-orm';
 
 import type {AuthenticatedMember, MemberContext} from '../../context';
+import {matchAny, matchWithoutIndex} from '../../db/conditions';
 import type {Transaction} from '../../db/database';
 import {type Placeholders, prepareQuery, prepareSql} from '../../db/statements';
 import {buildInsert, unnestRows} from '../../db/unnest';
 import {ConflictError, requireValue} from '../../errors';
+import {warehouses} from '../warehouses/tables';
 import {getLockedVariant, type LockedVariants} from './lockVariants';
 import {stockLevels, stockMoves} from './tables';
 
@@ -73,6 +75,21 @@ const insertMoves = prepareSql<{moves: MoveRow[]}>(
       and stock_levels.warehouse_id = deltas.warehouse_id`,
 );
 
+const selectSalesLevelsForUpdate = prepareSql<
+  {businessId: string; branchId: string; variantIds: string[]},
+  LockedStockLevel
+>(
+  params => sql`
+    select variant_id as "variantId", warehouse_id as "warehouseId", qty,
+      reserved_qty as "reservedQty"
+    from stock_levels
+    where ${matchAny(stockLevels.variantId, params.variantIds)} and warehouse_id = (
+      select id from warehouses
+      where branch_id = ${params.branchId} and is_default_sales
+        and ${matchWithoutIndex(warehouses.businessId, params.businessId)})
+    order by variant_id for no key update`,
+);
+
 function serializeKey(key: StockKey): string {
   return key.variantId + key.warehouseId;
 }
@@ -90,6 +107,25 @@ export async function lockStockLevels(
   ]);
   const levelsByKey = new Map(levels.map(level => [serializeKey(level), level]));
   return key => requireValue(levelsByKey.get(serializeKey(key)), 'locked stock level');
+}
+
+/**
+ * lockStockLevels for taking stock from a branch's sales warehouse, whose id is not known yet. A
+ * missing level is not inserted: it reads as empty, so nothing can be taken from it.
+ */
+export async function lockSalesStockLevels(
+  tx: Transaction,
+  {businessId}: AuthenticatedMember,
+  branchId: string,
+  variantIds: string[],
+): Promise<StockLevelLookup> {
+  const levels = await selectSalesLevelsForUpdate(tx, {businessId, branchId, variantIds});
+  const levelsByKey = new Map(levels.map(level => [serializeKey(level), level]));
+  return key => {
+    const level = levelsByKey.get(serializeKey(key)) ?? {...key, qty: 0, reservedQty: 0};
+    levelsByKey.set(serializeKey(key), level);
+    return level;
+  };
 }
 
 /** 409 unless qty - reservedQty of each level covers the sum of its lines. */
