@@ -207,6 +207,13 @@ describe('a refused sale', () => {
     );
   });
 
+  it('finds no stock of a variant that was never received', async () => {
+    const pos = await createPosFixture(testServer, {qty: 0});
+    expect(await pos.sendSale([{}, {}], {paidCash: '20'})).toMatchObject(
+      buildConflict('insufficient_stock', {requestedQty: 2, availableQty: 0}),
+    );
+  });
+
   it('excludes stock that an online order reserved', async () => {
     const pos = await createPosFixture(testServer, {qty: 3});
     await pos.reserveStock(pos.variant, 2);
