@@ -47,6 +47,7 @@ export function createOfflineServices(options: OfflineServicesOptions) {
         ...options,
         branchId,
         loadQueuedSales: saleQueue.load,
+        listRetainedSaleIds: () => saleQueue.store.getState().retainedSaleIds,
         listQueuedSales: () =>
           saleQueue.store
             .getState()

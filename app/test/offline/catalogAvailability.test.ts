@@ -46,6 +46,18 @@ it('subtracts confirmed and queued sales once, across restarts and the sync', as
   expect(getAvailableQty()).toBe(3);
 });
 
+it('subtracts a confirmed sale once when its record could not be removed', async () => {
+  const {device, shirt, getAvailableQty} = await createFixture();
+  device.isFailing = operation => operation === 'remove';
+  await device.sellVariant(shirt, 3);
+  device.isFailing = () => false;
+  await device.sellVariant(shirt, 1);
+
+  await device.restart();
+
+  expect(getAvailableQty()).toBe(6);
+});
+
 it('subtracts a queued sale from a refresh that does not include it', async () => {
   const {device, fake, shirt, getAvailableQty} = await createFixture();
   device.isOnline = false;

@@ -25,6 +25,8 @@ export interface LocalCatalogOptions {
   loadQueuedSales: () => Promise<void>;
   /** The branch's sales that the server has not yet confirmed or rejected. */
   listQueuedSales: () => StockDeduction[];
+  /** Confirmed sales that listQueuedSales would include again after a restart. */
+  listRetainedSaleIds: () => string[];
 }
 
 /** Chooses the availableQty to keep for an item from the server. */
@@ -98,7 +100,10 @@ export function createLocalCatalog(options: LocalCatalogOptions) {
         chunks: index.chunks,
         categories,
         availableQtys: [...availableQtys],
-        deductedSaleIds: options.listQueuedSales().map(sale => sale.id),
+        deductedSaleIds: [
+          ...options.listQueuedSales().map(sale => sale.id),
+          ...options.listRetainedSaleIds(),
+        ],
         refreshedAt,
       }).catch(() => undefined);
     }

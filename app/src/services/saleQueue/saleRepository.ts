@@ -24,6 +24,8 @@ export interface SaleQueueState {
   sales: LocalSale[];
   /** Sales that the server has confirmed, whose receipts may still be on screen. */
   confirmedSales: LocalSale[];
+  /** Confirmed sales whose records are still stored, so a restart queues them again. */
+  retainedSaleIds: string[];
   unreadableSales: UnreadableSale[];
   isSyncing: boolean;
   /** Why the last sync stopped, or null if it did not fail. */
@@ -44,6 +46,7 @@ export function createSaleRepository(storage: RecordStorage) {
     isLoaded: false,
     sales: [],
     confirmedSales: [],
+    retainedSaleIds: [],
     unreadableSales: [],
     isSyncing: false,
     syncError: null,
@@ -143,8 +146,13 @@ export function createSaleRepository(storage: RecordStorage) {
       return serverSale ? {...sale, number: serverSale.number, soldAt: serverSale.soldAt} : [];
     });
     const removableSales = await storeLastSales(confirmedSales);
-    await storage.removeRecords(removableSales.map(getSaleKey)).catch(() => undefined);
+    const removedSales = await storage.removeRecords(removableSales.map(getSaleKey)).then(
+      () => removableSales,
+      (): LocalSale[] => [],
+    );
+    const retainedSales = confirmedSales.filter(sale => !removedSales.includes(sale));
     store.setState(state => ({
+      retainedSaleIds: [...state.retainedSaleIds, ...retainedSales.map(sale => sale.id)],
       sales: state.sales.filter(sale => !serverSalesById.has(sale.id)),
       confirmedSales: [...state.confirmedSales, ...confirmedSales],
     }));
